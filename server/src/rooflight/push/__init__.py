@@ -1,0 +1,1 @@
+"""Sends push notifications through APNs and FCM."""
