@@ -1,0 +1,18 @@
+"""Development API entry: `uvicorn dev.api:app`."""
+
+from fastapi.middleware.cors import CORSMiddleware
+
+from dev.services import open_dev_services
+from dev.settings import DevSettings
+from rooflight.app import create_app
+
+app = create_app(open_dev_services, DevSettings())
+
+# The browser preview has another origin. A phone needs no CORS, so production has none.
+app.add_middleware(
+    CORSMiddleware,
+    allow_origins=["*"],
+    allow_methods=["*"],
+    allow_headers=["*"],
+    expose_headers=["Retry-After"],
+)

@@ -1,0 +1,7 @@
+"""Development Celery entry: `celery -A dev.worker worker --beat`."""
+
+from dev.services import open_dev_services
+from dev.settings import DevSettings
+from rooflight.celery_app import create_worker
+
+app = create_worker(open_dev_services, DevSettings())

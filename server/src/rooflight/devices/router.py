@@ -1,0 +1,15 @@
+from fastapi import APIRouter
+
+from rooflight.devices.schemas import DeviceCredential, DeviceRegistration
+from rooflight.devices.service import create_device
+from rooflight.resources import AppResources
+
+router = APIRouter(tags=["devices"])
+
+
+@router.post("/devices", status_code=201)
+async def register_device(
+    registration: DeviceRegistration, resources: AppResources
+) -> DeviceCredential:
+    """Issue the secret for a new `deviceId`. A known id gets 409."""
+    return DeviceCredential(device_secret=await create_device(resources, registration.device_id))

@@ -1,0 +1,70 @@
+import hashlib
+import hmac
+import secrets
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import bindparam, select, update
+from sqlalchemy.dialects.postgresql import insert
+
+from rooflight.clock import get_new_york_date
+from rooflight.devices.models import Device
+from rooflight.errors import ErrorCode, RooflightError, UnauthorizedError
+from rooflight.resources import Resources
+
+SECRET_BYTE_COUNT = 32
+SELECT_CREDENTIAL = select(Device.secret_hash, Device.last_seen_on).where(
+    Device.id == bindparam("device_id")
+)
+
+
+class DeviceExistsError(RooflightError):
+    status_code = 409
+    code = ErrorCode.DEVICE_EXISTS
+
+
+@dataclass(frozen=True)
+class AuthenticatedDevice:
+    id: UUID
+
+
+def hash_secret(secret: str) -> bytes:
+    # The secret is 256 random bits, so a salt or a slow password hash would add nothing.
+    return hashlib.sha256(secret.encode()).digest()
+
+
+async def create_device(resources: Resources, device_id: UUID) -> str:
+    """Store a new device and return its secret, of which only the hash is kept."""
+    secret = secrets.token_urlsafe(SECRET_BYTE_COUNT)
+    now = resources.services.clock.get_current_time()
+    async with resources.autocommit_engine.connect() as connection:
+        inserted_id = await connection.scalar(
+            insert(Device)
+            .values(
+                id=device_id,
+                secret_hash=hash_secret(secret),
+                created_at=now,
+                last_seen_on=get_new_york_date(now),
+            )
+            .on_conflict_do_nothing()
+            .returning(Device.id)
+        )
+    if inserted_id is None:
+        raise DeviceExistsError("deviceId is already registered")
+    return secret
+
+
+async def authenticate_device(
+    resources: Resources, device_id: UUID, secret: str
+) -> AuthenticatedDevice:
+    """Verify `secret` and update the device's last-seen date, or raise `UnauthorizedError`."""
+    async with resources.autocommit_engine.connect() as connection:
+        row = (await connection.execute(SELECT_CREDENTIAL, {"device_id": device_id})).first()
+        if row is None or not hmac.compare_digest(row.secret_hash, hash_secret(secret)):
+            raise UnauthorizedError
+        today = get_new_york_date(resources.services.clock.get_current_time())
+        if row.last_seen_on < today:
+            await connection.execute(
+                update(Device).where(Device.id == device_id).values(last_seen_on=today)
+            )
+    return AuthenticatedDevice(device_id)

@@ -1,0 +1,22 @@
+from typing import Literal
+
+from fastapi import APIRouter
+from sqlalchemy import select
+
+from rooflight.resources import AppResources
+from rooflight.schemas import Schema
+
+router = APIRouter(tags=["health"])
+
+
+class Health(Schema):
+    status: Literal["ok"] = "ok"
+
+
+@router.get("/health")
+async def get_health(resources: AppResources) -> Health:
+    """Answer 200 when PostgreSQL and Redis are reachable, and 503 otherwise."""
+    async with resources.autocommit_engine.connect() as connection:
+        await connection.execute(select(1))
+    await resources.redis.ping()
+    return Health()

@@ -1,0 +1,21 @@
+"""The clients of outside systems. Each entry point hands in its own `ServicesFactory`."""
+
+from collections.abc import Callable
+from contextlib import AbstractAsyncContextManager
+from dataclasses import dataclass
+
+from redis.asyncio import Redis
+
+from rooflight.clock import Clock
+from rooflight.settings import Settings
+from rooflight.support.mailer import Mailer
+
+
+@dataclass(frozen=True, kw_only=True)
+class Services:
+    clock: Clock
+    mailer: Mailer | None
+
+
+# A factory, because HTTP clients belong to one event loop and a worker starts a loop per task.
+ServicesFactory = Callable[[Settings, Redis], AbstractAsyncContextManager[Services]]

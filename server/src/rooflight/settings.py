@@ -1,0 +1,93 @@
+"""Settings, read from environment variables. A group's field is named `<GROUP>_<FIELD>`."""
+
+from pathlib import Path
+from typing import Annotated, Literal
+
+from pydantic import (
+    AfterValidator,
+    BaseModel,
+    EmailStr,
+    Field,
+    FilePath,
+    HttpUrl,
+    PositiveInt,
+    SecretStr,
+)
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+DATABASE_SCHEME = "postgresql+psycopg"
+
+
+def normalize_database_url(url: str) -> str:
+    """Return `url` with SQLAlchemy's psycopg scheme in place of any scheme that libpq accepts."""
+    scheme, separator, remainder = url.strip().partition("://")
+    if not separator or scheme not in ("postgres", "postgresql", DATABASE_SCHEME):
+        raise ValueError("DATABASE_URL must start with postgresql:// or postgres://")
+    return f"{DATABASE_SCHEME}://{remainder}"
+
+
+DatabaseUrl = Annotated[str, AfterValidator(normalize_database_url), Field(repr=False)]
+RedisUrl = Annotated[str, Field(pattern=r"^rediss?://", repr=False)]
+
+
+class AppleStoreSettings(BaseModel):
+    bundle_id: str
+    issuer_id: str
+    key_id: str
+    private_key_file: FilePath
+    root_certificate_file: FilePath
+
+
+class GooglePlaySettings(BaseModel):
+    package_name: str
+    service_account_file: FilePath
+
+
+class ApnsSettings(BaseModel):
+    bundle_id: str
+    team_id: str
+    key_id: str
+    private_key_file: FilePath
+
+
+class FcmSettings(BaseModel):
+    project_id: str
+    service_account_file: FilePath
+
+
+class SmtpSettings(BaseModel):
+    host: str
+    port: PositiveInt = 587
+    security: Literal["starttls", "tls", "none"] = "starttls"
+    username: str | None = None
+    password: SecretStr | None = None
+    sender_address: EmailStr
+    support_address: EmailStr
+
+
+class DatabaseSettings(BaseSettings):
+    """The subset of `Settings` that migrations need."""
+
+    model_config = SettingsConfigDict(
+        env_nested_delimiter="_",
+        env_nested_max_split=1,
+        env_ignore_empty=True,
+        hide_input_in_errors=True,
+    )
+
+    database_url: DatabaseUrl
+    database_pool_size: PositiveInt = 10
+
+
+class Settings(DatabaseSettings):
+    redis_url: RedisUrl
+    nyc_open_data_url: HttpUrl
+    nys_open_data_url: HttpUrl
+    open_data_app_token: SecretStr | None = None
+    attachment_directory: Path = Path("var/attachments")
+
+    apple_store: AppleStoreSettings | None = None
+    google_play: GooglePlaySettings | None = None
+    apns: ApnsSettings | None = None
+    fcm: FcmSettings | None = None
+    smtp: SmtpSettings | None = None

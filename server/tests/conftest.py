@@ -1,0 +1,150 @@
+import os
+from contextlib import nullcontext
+from dataclasses import dataclass
+from urllib.parse import urlsplit
+from uuid import UUID, uuid4
+
+import pytest
+from asgi_lifespan import LifespanManager
+from httpx2 import ASGITransport, AsyncClient
+from redis import Redis
+from sqlalchemy import create_engine
+
+from migrations.provisioning import (
+    DEFAULT_DATABASE_URL,
+    DEFAULT_REDIS_URL,
+    derive_database_url,
+    drop_database,
+    provision_database,
+)
+from rooflight.app import create_app
+from rooflight.database import Base
+from rooflight.devices.service import create_device
+from rooflight.services import Services
+from rooflight.settings import Settings
+from tests.fakes import FakeClock, RecordingMailer, RecordingTaskQueue
+
+REDIS_MARKER_KEY = "rooflight:pytest"
+REDIS_CANDIDATE_INDEXES = range(15, 7, -1)
+
+
+@dataclass(frozen=True)
+class RegisteredDevice:
+    id: UUID
+    secret: str
+
+    @property
+    def headers(self):
+        return {"X-Device-Id": str(self.id), "Authorization": f"Bearer {self.secret}"}
+
+
+@pytest.fixture(scope="session")
+def database_url():
+    """The database `<name>_test` beside that of DATABASE_URL, built by the migrations."""
+    url = derive_database_url(os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL, "test")
+    drop_database(url)
+    provision_database(url)
+    yield url
+    drop_database(url)
+
+
+@pytest.fixture(scope="session")
+def redis_url():
+    """A database of the REDIS_URL server that is empty or was left by an interrupted test run."""
+    configured_url = urlsplit(os.environ.get("REDIS_URL") or DEFAULT_REDIS_URL)
+    for index in REDIS_CANDIDATE_INDEXES:
+        url = configured_url._replace(path=f"/{index}")
+        with Redis.from_url(url.geturl()) as redis:
+            if url != configured_url and (redis.dbsize() == 0 or redis.exists(REDIS_MARKER_KEY)):
+                yield url.geturl()
+                redis.flushdb()
+                return
+    pytest.exit("Redis databases 8 to 15 all hold data. Set REDIS_URL to another server.")
+
+
+@pytest.fixture(scope="session")
+def sync_engine(database_url):
+    engine = create_engine(database_url, pool_pre_ping=True)
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture
+def empty_storage(sync_engine, redis_url):
+    with sync_engine.begin() as connection:
+        for table in reversed(Base.metadata.sorted_tables):
+            connection.execute(table.delete())
+    with Redis.from_url(redis_url) as redis:
+        redis.pipeline().flushdb().set(REDIS_MARKER_KEY, 1).execute()
+
+
+@pytest.fixture
+def settings(database_url, redis_url, empty_storage, tmp_path):
+    return Settings(
+        database_url=database_url,
+        redis_url=redis_url,
+        nyc_open_data_url="http://nyc.invalid",
+        nys_open_data_url="http://nys.invalid",
+        attachment_directory=tmp_path / "attachments",
+    )
+
+
+@pytest.fixture
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture
+def mailer():
+    return RecordingMailer()
+
+
+@pytest.fixture
+def task_queue():
+    return RecordingTaskQueue()
+
+
+@pytest.fixture
+def services(clock, mailer):
+    return Services(clock=clock, mailer=mailer)
+
+
+@pytest.fixture
+async def app(services, settings, task_queue):
+    app = create_app(lambda *_: nullcontext(services), settings, task_queue)
+    async with LifespanManager(app):
+        yield app
+
+
+@pytest.fixture
+def resources(app):
+    return app.state.resources
+
+
+@pytest.fixture
+async def client(app):
+    async with AsyncClient(transport=ASGITransport(app), base_url="http://test") as client:
+        yield client
+
+
+@pytest.fixture
+def register_device(resources):
+    async def register_device():
+        device_id = uuid4()
+        return RegisteredDevice(device_id, await create_device(resources, device_id))
+
+    return register_device
+
+
+@pytest.fixture
+async def device(register_device):
+    return await register_device()
+
+
+@pytest.fixture
+async def device_client(app, device):
+    """A client that sends the credential of `device`."""
+    async with AsyncClient(
+        transport=ASGITransport(app), base_url="http://test", headers=device.headers
+    ) as client:
+        yield client
