@@ -19,7 +19,7 @@ def main() -> None:
         settings = DevSettings()
     except ValidationError as error:
         detail = error.errors()[0]
-        sys.exit(f"{'_'.join(map(str, detail['loc'])).upper()} is invalid: {detail['msg']}")
+        sys.exit(f"{'__'.join(map(str, detail['loc'])).upper()} is invalid: {detail['msg']}")
 
     try:
         with Redis.from_url(settings.redis_url, socket_timeout=5) as redis:

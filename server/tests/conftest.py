@@ -10,6 +10,8 @@ from httpx2 import ASGITransport, AsyncClient
 from redis import Redis
 from sqlalchemy import create_engine
 
+from dev.purchase_verifier import FakePurchaseVerifier
+from dev.push_sender import RecordingPushSender
 from migrations.provisioning import (
     DEFAULT_DATABASE_URL,
     DEFAULT_REDIS_URL,
@@ -20,6 +22,7 @@ from migrations.provisioning import (
 from rooflight.app import create_app
 from rooflight.database import Base
 from rooflight.devices.service import create_device
+from rooflight.resources import create_redis
 from rooflight.services import Services
 from rooflight.settings import Settings
 from tests.fakes import FakeClock, RecordingMailer, RecordingTaskQueue
@@ -105,8 +108,29 @@ def task_queue():
 
 
 @pytest.fixture
-def services(clock, mailer):
-    return Services(clock=clock, mailer=mailer)
+async def redis(settings):
+    async with create_redis(settings) as redis:
+        yield redis
+
+
+@pytest.fixture
+def purchase_verifier():
+    return FakePurchaseVerifier()
+
+
+@pytest.fixture
+def push_sender(redis):
+    return RecordingPushSender(redis)
+
+
+@pytest.fixture
+def services(clock, purchase_verifier, push_sender, mailer):
+    return Services(
+        clock=clock,
+        purchase_verifier=purchase_verifier,
+        push_sender=push_sender,
+        mailer=mailer,
+    )
 
 
 @pytest.fixture

@@ -1,17 +1,37 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import httpx2
 from redis.asyncio import Redis
 
 from rooflight.clock import SystemClock
+from rooflight.entitlements.stores import create_purchase_verifier
+from rooflight.push.providers import create_push_sender
 from rooflight.services import Services
 from rooflight.settings import Settings
 from rooflight.support.mailer import SmtpMailer
 
+HTTP_TIMEOUT_SECONDS = 5
+
 
 @asynccontextmanager
 async def open_production_services(settings: Settings, redis: Redis) -> AsyncIterator[Services]:
-    yield Services(
-        clock=SystemClock(),
-        mailer=SmtpMailer(settings.smtp) if settings.smtp else None,
-    )
+    clock = SystemClock()
+    async with httpx2.AsyncClient(http2=True, timeout=HTTP_TIMEOUT_SECONDS) as http_client:
+        yield Services(
+            clock=clock,
+            purchase_verifier=create_purchase_verifier(
+                app_store=settings.app_store,
+                google_play=settings.google_play,
+                http_client=http_client,
+            ),
+            push_sender=create_push_sender(
+                apns=settings.apns,
+                apns_sandbox=settings.apns_sandbox,
+                fcm=settings.fcm,
+                http_client=http_client,
+                redis=redis,
+                get_current_time=clock.get_current_time,
+            ),
+            mailer=SmtpMailer(settings.smtp) if settings.smtp else None,
+        )

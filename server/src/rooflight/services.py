@@ -7,6 +7,8 @@ from dataclasses import dataclass
 from redis.asyncio import Redis
 
 from rooflight.clock import Clock
+from rooflight.entitlements.verifier import PurchaseVerifier
+from rooflight.push.sender import PushSender
 from rooflight.settings import Settings
 from rooflight.support.mailer import Mailer
 
@@ -14,6 +16,8 @@ from rooflight.support.mailer import Mailer
 @dataclass(frozen=True, kw_only=True)
 class Services:
     clock: Clock
+    purchase_verifier: PurchaseVerifier
+    push_sender: PushSender
     mailer: Mailer | None
 
 

@@ -1,4 +1,4 @@
-"""Settings, read from environment variables. A group's field is named `<GROUP>_<FIELD>`."""
+"""Settings, read from environment variables. A group's field is named `<GROUP>__<FIELD>`."""
 
 from pathlib import Path
 from typing import Annotated, Literal
@@ -8,12 +8,14 @@ from pydantic import (
     BaseModel,
     EmailStr,
     Field,
-    FilePath,
     HttpUrl,
     PositiveInt,
     SecretStr,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from rooflight.entitlements.settings import AppStoreSettings, GooglePlaySettings
+from rooflight.push.settings import ApnsSettings, FcmSettings
 
 DATABASE_SCHEME = "postgresql+psycopg"
 
@@ -30,31 +32,6 @@ DatabaseUrl = Annotated[str, AfterValidator(normalize_database_url), Field(repr=
 RedisUrl = Annotated[str, Field(pattern=r"^rediss?://", repr=False)]
 
 
-class AppleStoreSettings(BaseModel):
-    bundle_id: str
-    issuer_id: str
-    key_id: str
-    private_key_file: FilePath
-    root_certificate_file: FilePath
-
-
-class GooglePlaySettings(BaseModel):
-    package_name: str
-    service_account_file: FilePath
-
-
-class ApnsSettings(BaseModel):
-    bundle_id: str
-    team_id: str
-    key_id: str
-    private_key_file: FilePath
-
-
-class FcmSettings(BaseModel):
-    project_id: str
-    service_account_file: FilePath
-
-
 class SmtpSettings(BaseModel):
     host: str
     port: PositiveInt = 587
@@ -69,8 +46,7 @@ class DatabaseSettings(BaseSettings):
     """The subset of `Settings` that migrations need."""
 
     model_config = SettingsConfigDict(
-        env_nested_delimiter="_",
-        env_nested_max_split=1,
+        env_nested_delimiter="__",
         env_ignore_empty=True,
         hide_input_in_errors=True,
     )
@@ -86,8 +62,9 @@ class Settings(DatabaseSettings):
     open_data_app_token: SecretStr | None = None
     attachment_directory: Path = Path("var/attachments")
 
-    apple_store: AppleStoreSettings | None = None
+    app_store: AppStoreSettings | None = None
     google_play: GooglePlaySettings | None = None
     apns: ApnsSettings | None = None
+    apns_sandbox: ApnsSettings | None = None
     fcm: FcmSettings | None = None
     smtp: SmtpSettings | None = None
