@@ -2,10 +2,12 @@
 
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.logs import configure_dev_logging
 from dev.services import open_dev_services
 from dev.settings import DevSettings
 from rooflight.app import create_app
 
+configure_dev_logging()
 app = create_app(open_dev_services, DevSettings())
 
 # The browser preview has another origin. A phone needs no CORS, so production has none.

@@ -8,7 +8,7 @@ import pytest
 from asgi_lifespan import LifespanManager
 from httpx2 import ASGITransport, AsyncClient
 from redis import Redis
-from sqlalchemy import create_engine
+from sqlalchemy import MetaData, create_engine
 
 from dev.purchase_verifier import FakePurchaseVerifier
 from dev.push_sender import RecordingPushSender
@@ -20,7 +20,6 @@ from migrations.provisioning import (
     provision_database,
 )
 from rooflight.app import create_app
-from rooflight.database import Base
 from rooflight.devices.service import create_device
 from rooflight.resources import create_redis
 from rooflight.services import Services
@@ -72,10 +71,18 @@ def sync_engine(database_url):
     engine.dispose()
 
 
+@pytest.fixture(scope="session")
+def tables(sync_engine):
+    """The migrated tables, each after those that it references."""
+    metadata = MetaData()
+    metadata.reflect(sync_engine, only=lambda name, _: name != "alembic_version")
+    return metadata.sorted_tables
+
+
 @pytest.fixture
-def empty_storage(sync_engine, redis_url):
+def empty_storage(sync_engine, tables, redis_url):
     with sync_engine.begin() as connection:
-        for table in reversed(Base.metadata.sorted_tables):
+        for table in reversed(tables):
             connection.execute(table.delete())
     with Redis.from_url(redis_url) as redis:
         redis.pipeline().flushdb().set(REDIS_MARKER_KEY, 1).execute()

@@ -3,6 +3,7 @@ from contextlib import asynccontextmanager
 from importlib.metadata import version
 
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
@@ -10,15 +11,23 @@ from rooflight.devices.router import router as devices_router
 from rooflight.error_handlers import add_error_handlers
 from rooflight.errors import ErrorResponse
 from rooflight.health import router as health_router
+from rooflight.middleware import (
+    AddressRateLimitMiddleware,
+    BodyLimitMiddleware,
+    RequestLogMiddleware,
+)
 from rooflight.resources import open_resources
 from rooflight.services import ServicesFactory
 from rooflight.settings import Settings
+from rooflight.support.router import router as support_router
 from rooflight.task_queue import CeleryTaskQueue, TaskQueue, create_celery
 
 ROUTERS = [
     devices_router,
+    support_router,
     health_router,
 ]
+MIN_COMPRESSED_BYTES = 16 * 1024
 
 
 def build_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
@@ -36,6 +45,11 @@ def build_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         },
     )
     add_error_handlers(app)
+    # The middleware added last is the outermost.
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(AddressRateLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)
     return app

@@ -1,14 +1,28 @@
 import asyncio
+import time
 
+import structlog
 from celery import Celery
+from celery.signals import setup_logging
 
+from rooflight.logs import get_elapsed_milliseconds
 from rooflight.resources import open_resources
 from rooflight.services import ServicesFactory
 from rooflight.settings import Settings
+from rooflight.support.tasks import TASK_DEFINITIONS as SUPPORT_TASKS
 from rooflight.task_definition import TaskDefinition
 from rooflight.task_queue import CeleryTaskQueue, create_celery
 
-TASK_DEFINITIONS: list[TaskDefinition] = []
+logger = structlog.get_logger(__name__)
+
+TASK_DEFINITIONS: list[TaskDefinition] = [
+    *SUPPORT_TASKS,
+]
+
+
+@setup_logging.connect
+def keep_logging_configuration(**_: object) -> None:
+    """Celery replaces the root logger's handlers unless this signal has a receiver."""
 
 
 def create_worker(open_services: ServicesFactory, settings: Settings) -> Celery:
@@ -23,7 +37,13 @@ def create_worker(open_services: ServicesFactory, settings: Settings) -> Celery:
 
         @celery.task(name=definition.name, shared=False, lazy=False)
         def run_task(*arguments: object) -> None:
+            # Still bound when Celery logs the exception of a failed task.
+            structlog.contextvars.bind_contextvars(
+                task_name=definition.name, task_id=run_task.request.id
+            )
+            start_time = time.perf_counter()
             asyncio.run(run_with_resources(*arguments))
+            logger.info("task.finished", duration_ms=get_elapsed_milliseconds(start_time))
 
     for definition in TASK_DEFINITIONS:
         register_task(definition)

@@ -2,6 +2,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
 import httpx2
+import structlog
 from redis.asyncio import Redis
 
 from rooflight.clock import SystemClock
@@ -11,7 +12,22 @@ from rooflight.services import Services
 from rooflight.settings import Settings
 from rooflight.support.mailer import SmtpMailer
 
+logger = structlog.get_logger(__name__)
+
 HTTP_TIMEOUT_SECONDS = 5
+FEATURES_BY_SETTINGS_GROUP = {
+    "app_store": "App Store purchases",
+    "google_play": "Google Play purchases",
+    "apns": "iOS pushes",
+    "fcm": "Android pushes",
+    "smtp": "support reports",
+}
+
+
+def log_unconfigured_features(settings: Settings) -> None:
+    for group, feature in FEATURES_BY_SETTINGS_GROUP.items():
+        if getattr(settings, group) is None:
+            logger.warning("feature.unconfigured", feature=feature, settings=f"{group.upper()}__*")
 
 
 @asynccontextmanager

@@ -14,6 +14,7 @@ from redis.exceptions import ConnectionError as RedisConnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 from rooflight.database import create_engine
+from rooflight.rate_limits import RateLimiter
 from rooflight.services import Services, ServicesFactory
 from rooflight.settings import Settings
 from rooflight.task_queue import TaskQueue
@@ -30,6 +31,7 @@ class Resources:
     # Shares the sessions' pool. Saves the BEGIN and COMMIT round trips of a single statement.
     autocommit_engine: AsyncEngine
     redis: Redis
+    rate_limiter: RateLimiter
     task_queue: TaskQueue
 
 
@@ -60,6 +62,7 @@ async def open_resources(
             session_factory=async_sessionmaker(engine, expire_on_commit=False),
             autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
             redis=redis,
+            rate_limiter=RateLimiter(settings, redis),
             task_queue=task_queue,
         )
 

@@ -3,6 +3,7 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
+import limits
 from pydantic import (
     AfterValidator,
     BaseModel,
@@ -28,6 +29,12 @@ def normalize_database_url(url: str) -> str:
     return f"{DATABASE_SCHEME}://{remainder}"
 
 
+def validate_rate_limit(value: str) -> str:
+    limits.parse(value)
+    return value
+
+
+RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
 DatabaseUrl = Annotated[str, AfterValidator(normalize_database_url), Field(repr=False)]
 RedisUrl = Annotated[str, Field(pattern=r"^rediss?://", repr=False)]
 
@@ -40,6 +47,16 @@ class SmtpSettings(BaseModel):
     password: SecretStr | None = None
     sender_address: EmailStr
     support_address: EmailStr
+
+
+class RateLimitSettings(BaseModel):
+    """The limits per address leave room for thousands of phones behind one carrier NAT."""
+
+    requests_per_device: RateLimit = "240/minute"
+    requests_per_address: RateLimit = "15000/minute"
+    registrations_per_address: RateLimit = "1000/hour"
+    reports_per_device: RateLimit = "10/hour"
+    reports_per_address: RateLimit = "100/hour"
 
 
 class DatabaseSettings(BaseSettings):
@@ -61,6 +78,7 @@ class Settings(DatabaseSettings):
     nys_open_data_url: HttpUrl
     open_data_app_token: SecretStr | None = None
     attachment_directory: Path = Path("var/attachments")
+    rate_limit: RateLimitSettings = RateLimitSettings()
 
     app_store: AppStoreSettings | None = None
     google_play: GooglePlaySettings | None = None

@@ -23,7 +23,10 @@ async def get_current_device(
         device_id = UUID(device_id_header)
     except ValueError:
         raise UnauthorizedError from None
-    return await authenticate_device(resources, device_id, authorization.credentials)
+    device = await authenticate_device(resources, device_id, authorization.credentials)
+    # Counted after authentication, so that knowing a device's id does not exhaust its limit.
+    await resources.rate_limiter.enforce_limit("requests_per_device", str(device.id))
+    return device
 
 
 CurrentDevice = Annotated[AuthenticatedDevice, Depends(get_current_device)]
