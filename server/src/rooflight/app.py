@@ -8,6 +8,7 @@ from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
 from rooflight.devices.router import router as devices_router
+from rooflight.entitlements.router import router as entitlements_router
 from rooflight.error_handlers import add_error_handlers
 from rooflight.errors import ErrorResponse
 from rooflight.health import router as health_router
@@ -25,6 +26,7 @@ from rooflight.task_queue import CeleryTaskQueue, TaskQueue, create_celery
 ROUTERS = [
     devices_router,
     support_router,
+    entitlements_router,
     health_router,
 ]
 MIN_COMPRESSED_BYTES = 16 * 1024

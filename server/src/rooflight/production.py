@@ -47,7 +47,7 @@ async def open_production_services(settings: Settings, redis: Redis) -> AsyncIte
                 fcm=settings.fcm,
                 http_client=http_client,
                 redis=redis,
-                get_current_time=clock.get_current_time,
+                clock=clock,
             ),
             mailer=SmtpMailer(settings.smtp) if settings.smtp else None,
         )

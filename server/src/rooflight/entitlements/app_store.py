@@ -22,7 +22,7 @@ from rooflight.entitlements.verifier import (
     StoreUnavailableError,
 )
 
-logger = structlog.get_logger()
+logger = structlog.get_logger(__name__)
 
 PRODUCTION_URL = "https://api.storekit.apple.com"
 SANDBOX_URL = "https://api.storekit-sandbox.apple.com"
@@ -94,7 +94,7 @@ class AppStoreVerifier:
         except StoreUnavailableError as error:
             if signed_state.expires_at is not None and signed_state.expires_at <= now:
                 raise  # Only the API knows whether the subscription renewed.
-            logger.warning("signed_transaction_used_without_recheck", reason=str(error))
+            logger.warning("purchase.accepted_on_signature", reason=str(error))
             return signed_state
 
     async def recheck_purchase(self, purchase: PurchaseState, now: datetime) -> PurchaseState:

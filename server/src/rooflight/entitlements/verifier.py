@@ -5,6 +5,14 @@ from datetime import datetime
 from enum import StrEnum
 from typing import Protocol
 
+from pydantic import Field
+
+from rooflight.errors import ErrorCode, ServiceUnavailableError
+from rooflight.schemas import Schema
+
+# A signed transaction with its three certificates has about 6,000 characters.
+MAX_TOKEN_LENGTH = 12_000
+
 
 class Store(StrEnum):
     APP_STORE = "appStore"
@@ -16,14 +24,16 @@ class Entitlement(StrEnum):
     EXAM_UNLOCK = "examUnlock"
 
 
-@dataclass(frozen=True, kw_only=True)
-class Evidence:
+class Evidence(Schema):
     """What the app claims. Nothing in it is trusted before verification."""
 
     store: Store
     entitlement: Entitlement
-    token: str
-    """Apple's signed transaction or Google's purchase token."""
+    token: str = Field(
+        description="Apple's signed transaction or Google's purchase token.",
+        max_length=MAX_TOKEN_LENGTH,
+        pattern=r"^[!-~]+$",
+    )
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -46,8 +56,10 @@ class InvalidEvidenceError(Exception):
     """The evidence is forged, belongs to another app or is unknown to the store."""
 
 
-class StoreUnavailableError(Exception):
+class StoreUnavailableError(ServiceUnavailableError):
     """The store gave no usable answer, so the state of the purchase is unknown."""
+
+    code = ErrorCode.STORE_UNAVAILABLE
 
 
 class PurchaseVerifier(Protocol):

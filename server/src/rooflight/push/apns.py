@@ -1,7 +1,6 @@
 """Sends to iPhones through Apple's HTTP/2 provider API."""
 
-from collections.abc import Callable
-from datetime import datetime, timedelta
+from datetime import timedelta
 from http import HTTPStatus
 from urllib.parse import quote
 
@@ -11,6 +10,7 @@ from pydantic import BaseModel, ValidationError
 from redis.asyncio import Redis
 from redis.exceptions import RedisError
 
+from rooflight.clock import Clock
 from rooflight.push.sender import (
     PUSH_TIME_TO_LIVE,
     ApnsEnvironment,
@@ -41,14 +41,14 @@ class ApnsSender:
         environment: ApnsEnvironment,
         http_client: httpx2.AsyncClient,
         redis: Redis,
-        get_current_time: Callable[[], datetime],
+        clock: Clock,
     ) -> None:
         self._settings = settings
         self._private_key = settings.private_key_file.read_text()
         self._base_url = APNS_URLS[environment]
         self._http_client = http_client
         self._redis = redis
-        self._get_current_time = get_current_time
+        self._clock = clock
         self._provider_token_key = f"apns-provider-token:{settings.key_id}"
 
     async def send_push(self, message: PushMessage) -> PushResult:
@@ -62,7 +62,7 @@ class ApnsSender:
         return result
 
     async def _post_message(self, message: PushMessage) -> httpx2.Response:
-        expires_at = self._get_current_time() + PUSH_TIME_TO_LIVE
+        expires_at = self._clock.get_current_time() + PUSH_TIME_TO_LIVE
         return await self._http_client.post(
             f"{self._base_url}/3/device/{quote(message.token, safe='')}",
             headers={
@@ -88,7 +88,7 @@ class ApnsSender:
         shared_token = await self._redis.get(self._provider_token_key)
         if shared_token is None:
             new_token = jwt.encode(
-                {"iss": self._settings.team_id, "iat": self._get_current_time()},
+                {"iss": self._settings.team_id, "iat": self._clock.get_current_time()},
                 self._private_key,
                 algorithm="ES256",
                 headers={"kid": self._settings.key_id},

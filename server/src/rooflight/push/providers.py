@@ -1,12 +1,11 @@
 """The production `PushSender`, which routes each message to its platform's provider."""
 
-from collections.abc import Callable
 from dataclasses import dataclass
-from datetime import datetime
 
 import httpx2
 from redis.asyncio import Redis
 
+from rooflight.clock import Clock
 from rooflight.google_auth import ServiceAccountTokenProvider
 from rooflight.push.apns import ApnsSender
 from rooflight.push.fcm import FCM_SCOPE, FcmSender
@@ -40,17 +39,15 @@ def create_push_sender(
     fcm: FcmSettings | None,
     http_client: httpx2.AsyncClient,
     redis: Redis,
-    get_current_time: Callable[[], datetime],
+    clock: Clock,
 ) -> PushSender:
     """Build the sender. APNs requires an `http_client` with `http2=True`."""
     senders: dict[str, PushSender] = {}
     if apns:
-        senders["apns"] = ApnsSender(
-            apns, ApnsEnvironment.PRODUCTION, http_client, redis, get_current_time
-        )
+        senders["apns"] = ApnsSender(apns, ApnsEnvironment.PRODUCTION, http_client, redis, clock)
     if apns_sandbox:
         senders["apns_sandbox"] = ApnsSender(
-            apns_sandbox, ApnsEnvironment.SANDBOX, http_client, redis, get_current_time
+            apns_sandbox, ApnsEnvironment.SANDBOX, http_client, redis, clock
         )
     if fcm:
         token_provider = ServiceAccountTokenProvider(fcm.service_account_file, FCM_SCOPE)
