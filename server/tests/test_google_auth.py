@@ -33,7 +33,9 @@ async def test_token_request_is_signed_for_the_scope(token_provider, assertions)
     await token_provider.get_access_token()
 
     claims = jwt.decode(
-        assertions[0], PRIVATE_KEY.public_key(), ["RS256"], options={"verify_aud": False}
+        assertions[0],
+        jwt.Key.load(PRIVATE_KEY.public_key(), "RS256"),
+        options={"verify_aud": False},
     )
     assert claims["scope"] == "requested-scope"
 

@@ -35,7 +35,8 @@ class SigningChain:
             for certificate in (self.leaf, self.intermediate, self.root)
         ]
         claims = {"signedDate": to_milliseconds(NOW)} | payload
-        return jwt.encode(claims, self.leaf_key, algorithm, headers={"x5c": x5c})
+        key = self.leaf_key and jwt.Key.load(self.leaf_key, algorithm)
+        return jwt.encode(claims, key, algorithm, headers={"x5c": x5c})
 
 
 def create_signing_chain(leaf_oid=LEAF_OID, intermediate_oid=INTERMEDIATE_OID, valid_at=NOW):

@@ -84,8 +84,7 @@ async def test_api_token_names_the_issuer_and_the_app(verifier, api):
 
     claims = jwt.decode(
         api.requests[0].headers["authorization"].removeprefix("Bearer "),
-        API_KEY.public_key(),
-        ["ES256"],
+        jwt.Key.load(API_KEY.public_key(), "ES256"),
         audience="appstoreconnect-v1",
         options={"verify_exp": False, "verify_iat": False},
     )

@@ -30,7 +30,7 @@ INVALID_VALUES = {
     "modified payload": replace_payload(CHAIN.sign_payload({}), {"productId": "yearly"}),
     "algorithm none": replace(CHAIN, leaf_key=None).sign_payload({}, "none"),
     "algorithm HS256": replace(CHAIN, leaf_key="k" * 32).sign_payload({}, "HS256"),
-    "no certificates": jwt.encode({"signedDate": 1}, CHAIN.leaf_key, "ES256"),
+    "no certificates": jwt.encode({"signedDate": 1}, jwt.Key.load(CHAIN.leaf_key, "ES256")),
     "signed after certificate expiry": CHAIN.sign_payload(
         {"signedDate": to_milliseconds(NOW + timedelta(days=400))}
     ),

@@ -50,7 +50,7 @@ async def test_provider_token_is_signed_with_the_team_key(create_sender, api, ap
     await create_sender().send_push(build_message())
 
     token = api.requests[0].headers["authorization"].removeprefix("bearer ")
-    assert jwt.decode(token, apns_key.public_key(), ["ES256"])["iss"] == "TEAM"
+    assert jwt.decode(token, jwt.Key.load(apns_key.public_key(), "ES256"))["iss"] == "TEAM"
     assert jwt.get_unverified_header(token)["kid"] == "KEY"
 
 

@@ -80,7 +80,7 @@ class ErrorResponse(StoreModel):
 class AppStoreVerifier:
     def __init__(self, settings: AppStoreSettings, http_client: httpx2.AsyncClient) -> None:
         self._settings = settings
-        self._private_key = settings.private_key_file.read_text()
+        self._private_key = jwt.Key.load(settings.private_key_file.read_text(), "ES256")
         self._root_certificate = x509.load_der_x509_certificate(
             settings.root_certificate_file.read_bytes()
         )
@@ -175,7 +175,7 @@ class AppStoreVerifier:
             f"{base_url}/inApps/v1/{collection}/{purchase.reference}",
             resource_type,
             bearer_token=jwt.encode(
-                claims, self._private_key, algorithm="ES256", headers={"kid": self._settings.key_id}
+                claims, self._private_key, headers={"kid": self._settings.key_id}
             ),
             is_unknown_purchase=_is_unknown_purchase,
         )

@@ -28,7 +28,7 @@ def verify_signed_payload(signed_value: str, root_certificate: x509.Certificate)
         signed_milliseconds = json.loads(unverified["payload"])["signedDate"]
         signed_at = datetime.fromtimestamp(signed_milliseconds / 1000, UTC)
         public_key = _verify_chain(leaf, intermediate, root_certificate, signed_at)
-        payload: bytes = jwt.api_jws.decode(signed_value, public_key, algorithms=["ES256"])
+        payload: bytes = jwt.api_jws.decode(signed_value, jwt.Key.load(public_key, "ES256"))
     except (
         jwt.PyJWTError,
         verification.VerificationError,

@@ -44,7 +44,7 @@ class ApnsSender:
         clock: Clock,
     ) -> None:
         self._settings = settings
-        self._private_key = settings.private_key_file.read_text()
+        self._private_key = jwt.Key.load(settings.private_key_file.read_text(), "ES256")
         self._base_url = APNS_URLS[environment]
         self._http_client = http_client
         self._redis = redis
@@ -90,7 +90,6 @@ class ApnsSender:
             new_token = jwt.encode(
                 {"iss": self._settings.team_id, "iat": self._clock.get_current_time()},
                 self._private_key,
-                algorithm="ES256",
                 headers={"kid": self._settings.key_id},
             )
             await self._redis.set(
