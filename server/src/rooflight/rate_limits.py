@@ -26,6 +26,7 @@ RateLimitName = Literal[
     "requests_per_address",
     "requests_per_device",
     "registrations_per_address",
+    "refreshes_per_device",
     "reports_per_address",
     "reports_per_device",
 ]

@@ -55,6 +55,7 @@ class RateLimitSettings(BaseModel):
     requests_per_device: RateLimit = "240/minute"
     requests_per_address: RateLimit = "15000/minute"
     registrations_per_address: RateLimit = "1000/hour"
+    refreshes_per_device: RateLimit = "60/hour"
     reports_per_device: RateLimit = "10/hour"
     reports_per_address: RateLimit = "100/hour"
 

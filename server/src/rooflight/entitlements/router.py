@@ -16,4 +16,5 @@ async def refresh_entitlements(
 
     Answers 503 `storeUnavailable` when a store outage leaves a new entitlement unverified.
     """
+    await resources.rate_limiter.enforce_limit("refreshes_per_device", str(device.id))
     return await apply_evidence(resources, device.id, refresh.evidence)
