@@ -1,5 +1,7 @@
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
+from functools import cache
+from ssl import SSLContext
 
 import httpx2
 import structlog
@@ -30,10 +32,18 @@ def log_unconfigured_features(settings: Settings) -> None:
             logger.warning("feature.unconfigured", feature=feature, settings=f"{group.upper()}__*")
 
 
+@cache
+def get_ssl_context() -> SSLContext:
+    """Load the CA certificates once per process rather than once per task."""
+    return httpx2.create_ssl_context()
+
+
 @asynccontextmanager
 async def open_production_services(settings: Settings, redis: Redis) -> AsyncIterator[Services]:
     clock = SystemClock()
-    async with httpx2.AsyncClient(http2=True, timeout=HTTP_TIMEOUT_SECONDS) as http_client:
+    async with httpx2.AsyncClient(
+        http2=True, verify=get_ssl_context(), timeout=HTTP_TIMEOUT_SECONDS
+    ) as http_client:
         yield Services(
             clock=clock,
             purchase_verifier=create_purchase_verifier(
