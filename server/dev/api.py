@@ -5,10 +5,12 @@ from fastapi.middleware.cors import CORSMiddleware
 from dev.logs import configure_dev_logging
 from dev.services import open_dev_services
 from dev.settings import DevSettings
+from dev.source.routes import router as source_router
 from rooflight.app import create_app
 
 configure_dev_logging()
 app = create_app(open_dev_services, DevSettings())
+app.include_router(source_router)
 
 # The browser preview has another origin. A phone needs no CORS, so production has none.
 app.add_middleware(

@@ -12,6 +12,7 @@ from sqlalchemy import MetaData, create_engine
 
 from dev.purchase_verifier import FakePurchaseVerifier
 from dev.push_sender import RecordingPushSender
+from dev.source.server import FakeSource, serve_source
 from migrations.provisioning import (
     DEFAULT_DATABASE_URL,
     DEFAULT_REDIS_URL,
@@ -20,7 +21,9 @@ from migrations.provisioning import (
     provision_database,
 )
 from rooflight.app import create_app
+from rooflight.database import create_engine as create_async_engine
 from rooflight.devices.service import create_device
+from rooflight.public_data.soda.adapter import open_public_data
 from rooflight.resources import create_redis
 from rooflight.services import Services
 from rooflight.settings import Settings
@@ -89,12 +92,23 @@ def empty_storage(sync_engine, tables, redis_url):
 
 
 @pytest.fixture
-def settings(database_url, redis_url, empty_storage, tmp_path):
+def source(clock):
+    return FakeSource(clock)
+
+
+@pytest.fixture
+async def source_url(source):
+    async with serve_source(source) as url:
+        yield url
+
+
+@pytest.fixture
+def settings(database_url, redis_url, source_url, empty_storage, tmp_path):
     return Settings(
         database_url=database_url,
         redis_url=redis_url,
-        nyc_open_data_url="http://nyc.invalid",
-        nys_open_data_url="http://nys.invalid",
+        nyc_open_data_url=source_url,
+        nys_open_data_url=source_url,
         attachment_directory=tmp_path / "attachments",
     )
 
@@ -131,9 +145,18 @@ def push_sender(redis):
 
 
 @pytest.fixture
-def services(clock, purchase_verifier, push_sender, mailer):
+async def public_data(settings, clock):
+    engine = create_async_engine(settings)
+    async with open_public_data(settings, engine, clock) as public_data:
+        yield public_data
+    await engine.dispose()
+
+
+@pytest.fixture
+def services(clock, public_data, purchase_verifier, push_sender, mailer):
     return Services(
         clock=clock,
+        public_data=public_data,
         purchase_verifier=purchase_verifier,
         push_sender=push_sender,
         mailer=mailer,

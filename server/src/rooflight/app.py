@@ -7,6 +7,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
+from rooflight.checks.router import router as checks_router
 from rooflight.devices.router import router as devices_router
 from rooflight.entitlements.router import router as entitlements_router
 from rooflight.error_handlers import add_error_handlers
@@ -25,6 +26,7 @@ from rooflight.task_queue import CeleryTaskQueue, TaskQueue, create_celery
 
 ROUTERS = [
     devices_router,
+    checks_router,
     support_router,
     entitlements_router,
     health_router,

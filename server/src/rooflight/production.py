@@ -6,9 +6,11 @@ from ssl import SSLContext
 import httpx2
 import structlog
 from redis.asyncio import Redis
+from sqlalchemy.ext.asyncio import AsyncEngine
 
 from rooflight.clock import SystemClock
 from rooflight.entitlements.stores import create_purchase_verifier
+from rooflight.public_data.soda.adapter import open_public_data
 from rooflight.push.providers import create_push_sender
 from rooflight.services import Services
 from rooflight.settings import Settings
@@ -39,13 +41,19 @@ def get_ssl_context() -> SSLContext:
 
 
 @asynccontextmanager
-async def open_production_services(settings: Settings, redis: Redis) -> AsyncIterator[Services]:
+async def open_production_services(
+    settings: Settings, redis: Redis, engine: AsyncEngine
+) -> AsyncIterator[Services]:
     clock = SystemClock()
-    async with httpx2.AsyncClient(
-        http2=True, verify=get_ssl_context(), timeout=HTTP_TIMEOUT_SECONDS
-    ) as http_client:
+    async with (
+        httpx2.AsyncClient(
+            http2=True, verify=get_ssl_context(), timeout=HTTP_TIMEOUT_SECONDS
+        ) as http_client,
+        open_public_data(settings, engine, clock) as public_data,
+    ):
         yield Services(
             clock=clock,
+            public_data=public_data,
             purchase_verifier=create_purchase_verifier(
                 app_store=settings.app_store,
                 google_play=settings.google_play,

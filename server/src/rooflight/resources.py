@@ -58,7 +58,7 @@ async def open_resources(
         redis = await stack.enter_async_context(create_redis(settings))
         yield Resources(
             settings=settings,
-            services=await stack.enter_async_context(open_services(settings, redis)),
+            services=await stack.enter_async_context(open_services(settings, redis, engine)),
             session_factory=async_sessionmaker(engine, expire_on_commit=False),
             autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
             redis=redis,

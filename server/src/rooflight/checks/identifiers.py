@@ -5,10 +5,11 @@ from typing import Annotated
 
 from pydantic import AfterValidator, Field, StringConstraints
 
+from rooflight.public_data.sources import MEDALLION_NUMBER_PATTERN
+
 MAX_INPUT_LENGTH = 40
 
 _SEPARATORS = re.compile(r"[\s\-\u2010-\u2015\u200b-\u200f\u202a-\u202e\ufeff]")
-_MEDALLION_NUMBER = re.compile(r"[0-9][A-Z][0-9]{2}")
 _USPS_CODES = (
     "AK|AL|AR|AS|AZ|CA|CO|CT|DC|DE|FL|GA|GU|HI|IA|ID|IL|IN|KS|KY|LA|MA|MD|ME|MI|MN|MO|MP|"
     "MS|MT|NC|ND|NE|NH|NJ|NM|NV|NY|OH|OK|OR|PA|PR|RI|SC|SD|TN|TX|UT|VA|VI|VT|WA|WI|WV|WY"
@@ -48,7 +49,7 @@ ApplicationNumber = Annotated[
 
 def is_medallion_number(plate: str, state: str) -> bool:
     """Return whether `plate` is a medallion number such as `5C48`, which is not a plate."""
-    return state == "NY" and _MEDALLION_NUMBER.fullmatch(plate) is not None
+    return state == "NY" and MEDALLION_NUMBER_PATTERN.fullmatch(plate) is not None
 
 
 def parse_application_digits(application_number: str) -> str | None:

@@ -5,6 +5,7 @@ returned as the outcome of the keys that it affects, and is never raised.
 """
 
 import asyncio
+import re
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from datetime import datetime
@@ -22,6 +23,7 @@ T = TypeVar("T")
 T_co = TypeVar("T_co", covariant=True)
 
 MAX_TICKETS_PER_PLATE = 20_000
+MEDALLION_NUMBER_PATTERN = re.compile(r"[0-9][A-Z][0-9]{2}")
 
 
 class SourceError(Exception):

@@ -158,7 +158,9 @@ def _sum_amounts_due(tickets: Sequence[Ticket]) -> int:
 
 def _has_registration_risk(judgments: Sequence[Ticket]) -> bool:
     """Return whether three judgments fall in any 18 months. The risk lasts until they are paid."""
-    dates = sorted(filter(None, (ticket.judgment_date or ticket.issue_date for ticket in judgments)))
+    dates = sorted(
+        filter(None, (ticket.judgment_date or ticket.issue_date for ticket in judgments))
+    )
     return any(
         _is_within_months(first, last, REGISTRATION_WINDOW_MONTHS)
         for first, last in zip(dates, dates[REGISTRATION_JUDGMENT_COUNT - 1 :], strict=False)

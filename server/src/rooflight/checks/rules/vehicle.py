@@ -1,4 +1,4 @@
-from datetime import date
+from datetime import date, datetime
 
 from rooflight.checks.identifiers import is_medallion_number
 from rooflight.checks.rules.common import CheckContext, build_base_fields, is_expired, select_flags
