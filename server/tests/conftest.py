@@ -1,10 +1,13 @@
+import io
+import logging
 import os
-from contextlib import nullcontext
+from contextlib import nullcontext, redirect_stdout
 from dataclasses import dataclass
 from urllib.parse import urlsplit
 from uuid import UUID, uuid4
 
 import pytest
+import structlog
 from asgi_lifespan import LifespanManager
 from httpx2 import ASGITransport, AsyncClient
 from redis import Redis
@@ -23,6 +26,7 @@ from migrations.provisioning import (
 from rooflight.app import create_app
 from rooflight.database import create_engine as create_async_engine
 from rooflight.devices.service import create_device
+from rooflight.logs import configure_logging
 from rooflight.public_data.soda.adapter import open_public_data
 from rooflight.resources import create_redis
 from rooflight.services import Services
@@ -202,3 +206,14 @@ async def device_client(app, device):
         transport=ASGITransport(app), base_url="http://test", headers=device.headers
     ) as client:
         yield client
+
+
+@pytest.fixture
+def log_stream(monkeypatch):
+    """Receives the output of the production logging configuration."""
+    monkeypatch.setattr(logging.root, "handlers", [])
+    with redirect_stdout(io.StringIO()) as stream:
+        configure_logging()
+    yield stream
+    logging.captureWarnings(False)
+    structlog.reset_defaults()
