@@ -1,13 +1,15 @@
-from typing import Any
+import os
 
 from pydantic import Field, HttpUrl
 
 from migrations.provisioning import DEFAULT_DATABASE_URL, DEFAULT_REDIS_URL
 from rooflight.settings import DatabaseUrl, RedisUrl, Settings
 
+DEFAULT_API_PORT = 8000
 
-def build_stand_in_url(settings: dict[str, Any]) -> HttpUrl:
-    return HttpUrl(f"http://127.0.0.1:{settings['api_port']}/dev/source")
+
+def build_stand_in_url() -> HttpUrl:
+    return HttpUrl(f"http://127.0.0.1:{os.environ.get('API_PORT') or DEFAULT_API_PORT}/dev/source")
 
 
 class DevSettings(Settings):
@@ -15,6 +17,5 @@ class DevSettings(Settings):
 
     database_url: DatabaseUrl = DEFAULT_DATABASE_URL
     redis_url: RedisUrl = DEFAULT_REDIS_URL
-    api_port: int = 8000
     nyc_open_data_url: HttpUrl = Field(default_factory=build_stand_in_url)
     nys_open_data_url: HttpUrl = Field(default_factory=build_stand_in_url)

@@ -47,6 +47,11 @@ class RegisteredDevice:
         return {"X-Device-Id": str(self.id), "Authorization": f"Bearer {self.secret}"}
 
 
+def pytest_configure():
+    # The default formatter renders every local variable, which takes seconds per exception.
+    structlog.dev.ConsoleRenderer.get_active().exception_formatter = structlog.dev.plain_traceback
+
+
 @pytest.fixture(scope="session")
 def database_url():
     """The database `<name>_test` beside that of DATABASE_URL, built by the migrations."""
