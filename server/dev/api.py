@@ -3,6 +3,7 @@
 from fastapi.middleware.cors import CORSMiddleware
 
 from dev.logs import configure_dev_logging
+from dev.monitoring_routes import router as monitoring_router
 from dev.services import open_dev_services
 from dev.settings import DevSettings
 from dev.source.routes import router as source_router
@@ -11,6 +12,7 @@ from rooflight.app import create_app
 configure_dev_logging()
 app = create_app(open_dev_services, DevSettings())
 app.include_router(source_router)
+app.include_router(monitoring_router)
 
 # The browser preview has another origin. A phone needs no CORS, so production has none.
 app.add_middleware(

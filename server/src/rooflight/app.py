@@ -7,6 +7,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from pydantic.alias_generators import to_camel
 from starlette.types import Lifespan
 
+from rooflight.alerts.router import router as alerts_router
 from rooflight.checks.router import router as checks_router
 from rooflight.devices.router import router as devices_router
 from rooflight.entitlements.router import router as entitlements_router
@@ -18,6 +19,7 @@ from rooflight.middleware import (
     BodyLimitMiddleware,
     RequestLogMiddleware,
 )
+from rooflight.monitoring.router import router as monitoring_router
 from rooflight.resources import open_resources
 from rooflight.services import ServicesFactory
 from rooflight.settings import Settings
@@ -27,6 +29,8 @@ from rooflight.task_queue import CeleryTaskQueue, TaskQueue, create_celery
 ROUTERS = [
     devices_router,
     checks_router,
+    monitoring_router,
+    alerts_router,
     support_router,
     entitlements_router,
     health_router,

@@ -5,7 +5,9 @@ import structlog
 from celery import Celery
 from celery.signals import setup_logging
 
+from rooflight.alerts.tasks import TASK_DEFINITIONS as ALERT_TASKS
 from rooflight.logs import get_elapsed_milliseconds
+from rooflight.monitoring.tasks import TASK_DEFINITIONS as MONITORING_TASKS
 from rooflight.resources import open_resources
 from rooflight.services import ServicesFactory
 from rooflight.settings import Settings
@@ -16,6 +18,8 @@ from rooflight.task_queue import CeleryTaskQueue, create_celery
 logger = structlog.get_logger(__name__)
 
 TASK_DEFINITIONS: list[TaskDefinition] = [
+    *MONITORING_TASKS,
+    *ALERT_TASKS,
     *SUPPORT_TASKS,
 ]
 

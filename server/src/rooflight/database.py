@@ -1,7 +1,19 @@
+from collections.abc import Iterable
 from datetime import datetime
 from typing import Any, ClassVar
+from uuid import UUID
 
-from sqlalchemy import DateTime, MetaData, Text
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    DateTime,
+    MetaData,
+    SQLColumnExpression,
+    Text,
+    Uuid,
+    any_,
+    literal,
+)
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase
 
@@ -35,3 +47,8 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         hide_parameters=True,
         connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
     )
+
+
+def is_any_of(column: SQLColumnExpression[UUID], values: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like `in_`, but with one array parameter instead of a parameter per value."""
+    return column == any_(literal(list(values), ARRAY(Uuid)))

@@ -78,6 +78,7 @@ class Settings(DatabaseSettings):
     nyc_open_data_url: HttpUrl
     nys_open_data_url: HttpUrl
     open_data_app_token: SecretStr | None = None
+    daily_batch_size: PositiveInt = 500
     attachment_directory: Path = Path("var/attachments")
     rate_limit: RateLimitSettings = RateLimitSettings()
 

@@ -5,8 +5,8 @@ from fastapi.security import HTTPAuthorizationCredentials
 
 from rooflight.checks.cooldown import start_cooldown
 from rooflight.checks.schemas import CheckRequest, CheckResult
-from rooflight.checks.service import run_check
 from rooflight.devices.dependencies import CurrentDevice, device_secret_scheme
+from rooflight.monitoring.service import run_manual_check
 from rooflight.resources import AppResources
 
 router = APIRouter(tags=["checks"])
@@ -24,4 +24,4 @@ async def create_check(
     Errors: 429 `cooldown` with `Retry-After`, 503 `sourceUnavailable`, 422 `tooManyTickets`.
     """
     await start_cooldown(resources.redis, device.id, authorization.credentials, request)
-    return await run_check(resources, request)
+    return await run_manual_check(resources, device, request)

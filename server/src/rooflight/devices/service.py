@@ -4,18 +4,21 @@ import secrets
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import bindparam, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from rooflight.clock import get_new_york_date
 from rooflight.devices.models import Device
 from rooflight.errors import ErrorCode, RooflightError, UnauthorizedError
+from rooflight.monitoring.models import Target
 from rooflight.resources import Resources
 
 SECRET_BYTE_COUNT = 32
-SELECT_CREDENTIAL = select(Device.secret_hash, Device.last_seen_on).where(
-    Device.id == bindparam("device_id")
-)
+SELECT_CREDENTIAL = select(
+    Device.secret_hash,
+    Device.last_seen_on,
+    exists().where(Target.device_id == Device.id).label("has_target"),
+).where(Device.id == bindparam("device_id"))
 
 
 class DeviceExistsError(RooflightError):
@@ -26,6 +29,8 @@ class DeviceExistsError(RooflightError):
 @dataclass(frozen=True)
 class AuthenticatedDevice:
     id: UUID
+    # Read with the credential, so that a free device's manual check needs no second query.
+    has_target: bool
 
 
 def hash_secret(secret: str) -> bytes:
@@ -67,4 +72,4 @@ async def authenticate_device(
             await connection.execute(
                 update(Device).where(Device.id == device_id).values(last_seen_on=today)
             )
-    return AuthenticatedDevice(device_id)
+    return AuthenticatedDevice(device_id, row.has_target)

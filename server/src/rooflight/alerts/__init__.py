@@ -1,0 +1,1 @@
+"""The alert inbox, its live signal and the push outbox."""

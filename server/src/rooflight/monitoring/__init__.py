@@ -1,0 +1,1 @@
+"""Targets, change detection and the daily run of Pro devices."""
