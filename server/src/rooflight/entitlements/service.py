@@ -8,20 +8,17 @@ from uuid import UUID
 
 import structlog
 from sqlalchemy import (
-    ARRAY,
     ColumnElement,
     ScalarSelect,
     SQLColumnExpression,
-    Uuid,
-    any_,
     exists,
     func,
-    literal,
     or_,
     select,
 )
 from sqlalchemy.exc import IntegrityError
 
+from rooflight.database import is_any_of
 from rooflight.entitlements.models import Purchase
 from rooflight.entitlements.repository import link_purchase, list_purchases, update_purchase
 from rooflight.entitlements.schemas import Entitlements
@@ -72,7 +69,7 @@ def select_lapse_time(device_id: SQLColumnExpression[UUID]) -> ScalarSelect[date
 async def recheck_subscriptions(resources: Resources, device_ids: Collection[UUID]) -> set[UUID]:
     """Return the `device_ids` that have Pro, after asking the stores about those that are due."""
     now = resources.services.clock.get_current_time()
-    is_in_batch = Purchase.device_id == any_(literal(list(device_ids), ARRAY(Uuid)))
+    is_in_batch = is_any_of(Purchase.device_id, device_ids)
     is_due = or_(
         IS_ACTIVE & (Purchase.expires_at <= now),
         IS_ACTIVE & (Purchase.verified_at <= now - ACTIVE_RECHECK_INTERVAL),
