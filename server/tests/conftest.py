@@ -1,6 +1,8 @@
+import asyncio
 import io
 import logging
 import os
+import socket
 from contextlib import nullcontext, redirect_stdout
 from dataclasses import dataclass
 from urllib.parse import urlsplit
@@ -8,6 +10,7 @@ from uuid import UUID, uuid4
 
 import pytest
 import structlog
+import uvicorn
 from asgi_lifespan import LifespanManager
 from httpx2 import ASGITransport, AsyncClient
 from redis import Redis
@@ -222,3 +225,15 @@ def log_stream(monkeypatch):
     yield stream
     logging.captureWarnings(False)
     structlog.reset_defaults()
+
+
+@pytest.fixture
+async def server_address(app):
+    """The loopback `host:port` on which Uvicorn serves `app`."""
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
+    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+        server_socket.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
+        task = asyncio.create_task(server.serve([server_socket]))
+        yield f"127.0.0.1:{server_socket.getsockname()[1]}"
+        server.should_exit = True
+        await task
