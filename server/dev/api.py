@@ -2,6 +2,7 @@
 
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.cooldown_routes import router as cooldown_router
 from dev.logs import configure_dev_logging
 from dev.monitoring_routes import router as monitoring_router
 from dev.services import open_dev_services
@@ -13,6 +14,7 @@ configure_dev_logging()
 app = create_app(open_dev_services, DevSettings())
 app.include_router(source_router)
 app.include_router(monitoring_router)
+app.include_router(cooldown_router)
 
 # The browser preview has another origin. A phone needs no CORS, so production has none.
 app.add_middleware(
