@@ -9,13 +9,13 @@ from pydantic import (
     BaseModel,
     EmailStr,
     Field,
-    HttpUrl,
     PositiveInt,
     SecretStr,
 )
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 from rooflight.entitlements.settings import AppStoreSettings, GooglePlaySettings
+from rooflight.public_data.settings import PublicDataSettings
 from rooflight.push.settings import ApnsSettings, FcmSettings
 
 DATABASE_SCHEME = "postgresql+psycopg"
@@ -73,11 +73,8 @@ class DatabaseSettings(BaseSettings):
     database_pool_size: PositiveInt = 10
 
 
-class Settings(DatabaseSettings):
+class Settings(PublicDataSettings, DatabaseSettings):
     redis_url: RedisUrl
-    nyc_open_data_url: HttpUrl
-    nys_open_data_url: HttpUrl
-    open_data_app_token: SecretStr | None = None
     daily_batch_size: PositiveInt = 500
     attachment_directory: Path = Path("var/attachments")
     rate_limit: RateLimitSettings = RateLimitSettings()

@@ -13,6 +13,7 @@ from rooflight.errors import ErrorCode, RateLimitedError
 logger = structlog.get_logger(__name__)
 
 COOLDOWN_SECONDS = 60
+COOLDOWN_KEY_PREFIX = "cooldown"
 
 # Returns the remaining milliseconds of a cooldown with the same digest, or starts a new cooldown.
 _START_COOLDOWN_SCRIPT = """
@@ -35,7 +36,7 @@ async def start_cooldown(
     # Identifiers are few enough to enumerate, so the digest is keyed with `device_secret`,
     # which the server does not store.
     digest = hmac.new(device_secret.encode(), request.query_key.encode(), "sha256").hexdigest()
-    key = f"cooldown:{device_id}:{request.kind}"
+    key = f"{COOLDOWN_KEY_PREFIX}:{device_id}:{request.kind}"
     try:
         remaining_milliseconds = await redis.register_script(_START_COOLDOWN_SCRIPT)(
             keys=[key], args=[digest, COOLDOWN_SECONDS]

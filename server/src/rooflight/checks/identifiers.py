@@ -38,7 +38,7 @@ LicenseNumber = Annotated[_Input, _create_validator("[0-9]{5,8}", "5 to 8 digits
 Plate = Annotated[_Input, _create_validator("[A-Z0-9]{2,8}", "2 to 8 letters or digits")]
 State = Annotated[_Input, _create_validator(_USPS_CODES, "a USPS state code")]
 VehicleLicense = Annotated[_Input, _create_validator("[A-Z0-9]{4,8}", "4 to 8 letters or digits")]
-Vin = Annotated[_Input, _create_validator("[A-Z0-9]{5,17}", "5 to 17 letters or digits")]
+Vin = Annotated[_Input, _create_validator("[A-Z0-9]{1,17}", "1 to 17 letters or digits")]
 ApplicationNumber = Annotated[
     str,
     StringConstraints(

@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from rooflight.clock import Clock
 from rooflight.public_data.list_sizes import ListSizeHistory
+from rooflight.public_data.settings import PublicDataSettings
 from rooflight.public_data.soda.applications import SodaApplicationSource
 from rooflight.public_data.soda.client import SodaClient
 from rooflight.public_data.soda.datasets import Portal
@@ -18,14 +19,13 @@ from rooflight.public_data.soda.registrations import SodaRegistrationSource
 from rooflight.public_data.soda.tickets import SodaTicketSource
 from rooflight.public_data.soda.vehicles import SodaVehicleSource
 from rooflight.public_data.sources import PublicData
-from rooflight.settings import Settings
 
 # Per portal, so that a hanging portal cannot occupy the other's connections.
 MAX_CONNECTIONS_PER_PORTAL = 200
 
 
 @asynccontextmanager
-async def open_soda_client(settings: Settings) -> AsyncIterator[SodaClient]:
+async def open_soda_client(settings: PublicDataSettings) -> AsyncIterator[SodaClient]:
     headers = {"Accept": "application/json"}
     if settings.open_data_app_token:
         headers["X-App-Token"] = settings.open_data_app_token.get_secret_value()
@@ -45,7 +45,7 @@ async def open_soda_client(settings: Settings) -> AsyncIterator[SodaClient]:
 
 @asynccontextmanager
 async def open_public_data(
-    settings: Settings, engine: AsyncEngine, clock: Clock
+    settings: PublicDataSettings, engine: AsyncEngine, clock: Clock
 ) -> AsyncIterator[PublicData]:
     async with open_soda_client(settings) as client:
         statistics = StatisticsCache(client, ListSizeHistory(engine), clock)

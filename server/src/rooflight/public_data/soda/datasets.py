@@ -17,6 +17,7 @@ class Portal(Enum):
 class Dataset:
     id: str
     title: str
+    # The first column is a lookup key.
     columns: tuple[str, ...]
     portal: Portal = Portal.CITY
     # The column that dates a TLC list. Without one, the `Last-Modified` header dates the data.

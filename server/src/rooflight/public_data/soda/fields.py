@@ -12,6 +12,7 @@ Row: TypeAlias = Mapping[str, object]
 
 # Dates, times, amounts and descriptions repeat across rows, so their parsers are cached.
 PARSER_CACHE_SIZE = 8192
+VIN_LENGTH = 17
 PLAUSIBLE_YEARS = range(1900, 2200)
 
 _US_DATE = re.compile(r"(?P<month>\d{1,2})/(?P<day>\d{1,2})/(?P<year>\d{4})(?!\d)", re.ASCII)
@@ -54,7 +55,7 @@ def parse_plate(text: str) -> str | None:
 
 def parse_vin(text: str) -> str | None:
     vin = _NON_ALPHANUMERIC.sub("", text.upper())
-    return vin if 5 <= len(vin) <= 17 else None
+    return vin if 1 <= len(vin) <= VIN_LENGTH else None
 
 
 def parse_label(text: str) -> str | None:

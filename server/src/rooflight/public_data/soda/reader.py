@@ -17,7 +17,7 @@ from rooflight.public_data.sources import Lookup, LookupBudget, Outcome, RowLimi
 K = TypeVar("K", bound=Hashable)
 T = TypeVar("T")
 
-# 250 VINs, the longest keys, make a URL of about 7,000 characters; gateways commonly allow 8,192.
+# Keeps a URL under the 8,192 characters that gateways commonly allow.
 KEYS_PER_REQUEST = 250
 PAGE_SIZE = 5_000
 MAX_ROWS_PER_CHUNK = 50_000
@@ -40,6 +40,16 @@ def build_column_query(dataset: Dataset, column: str) -> Query[str, Row]:
         get_key=lambda row: get_text(row, column),
         parse_row=lambda row: row,
     )
+
+
+def build_page_parameters(dataset: Dataset, condition: str, offset: int) -> dict[str, str | int]:
+    return {
+        "$select": build_select(dataset),
+        "$where": condition,
+        "$order": ":id",
+        "$limit": PAGE_SIZE,
+        "$offset": offset,
+    }
 
 
 @dataclass
@@ -111,13 +121,9 @@ class DatasetReader:
         chunk = _Chunk[K, T](records={key: [] for key in keys})
         offset = 0
         while chunk.records:
-            parameters: dict[str, str | int] = {
-                "$select": build_select(dataset),
-                "$where": query.build_condition(chunk.records),
-                "$order": ":id",
-                "$limit": PAGE_SIZE,
-                "$offset": offset,
-            }
+            parameters = build_page_parameters(
+                dataset, query.build_condition(chunk.records), offset
+            )
             rows, modified_at = await self._client.fetch_page(dataset, parameters, budget)
             if offset > 0 and modified_at != chunk.modified_at:
                 raise SourceError(f"{dataset.id}: dataset changed between pages")
