@@ -1,11 +1,12 @@
 """The request and the result of each kind of check."""
 
+from dataclasses import dataclass
 from datetime import date, datetime
 from enum import StrEnum
 from typing import Annotated, Literal, Self
 from uuid import UUID
 
-from pydantic import Field, model_validator
+from pydantic import Field, model_validator, with_config
 
 from rooflight.checks.identifiers import (
     ApplicationNumber,
@@ -207,15 +208,20 @@ class NextStep(Schema):
     amount_cents: int = Field(description="The late fee, or the balance that enters judgment.")
 
 
-class Ticket(Schema):
+# A dataclass takes a tenth of a model's memory, and a daily batch holds many thousand tickets.
+@with_config(Schema.model_config)
+@dataclass(slots=True, kw_only=True)
+class Ticket:
     """A null field is absent or unreadable in the source."""
 
     summons_number: str
     status: TicketStatus
     issue_date: date | None
-    issue_time: str | None = Field(description="24-hour `HH:MM`, New York time.")
+    issue_time: Annotated[str | None, Field(description="24-hour `HH:MM`, New York time.")]
     violation: ViolationCode
-    violation_text: str | None = Field(description="English fallback for violation `other`.")
+    violation_text: Annotated[
+        str | None, Field(description="English fallback for violation `other`.")
+    ]
     is_camera: bool
     fine_cents: int | None
     penalty_cents: int | None
@@ -226,7 +232,7 @@ class Ticket(Schema):
     agency: Agency | None
     borough: Borough | None
     dispute_status: DisputeStatus | None
-    is_in_judgment: bool = Field(description="True for an open ticket with a judgment.")
+    is_in_judgment: Annotated[bool, Field(description="True for an open ticket with a judgment.")]
     judgment_date: date | None
     next_step: NextStep | None
 
