@@ -35,6 +35,7 @@ from rooflight.public_data.soda.vehicle_rows import (
 )
 from rooflight.public_data.sources import (
     MEDALLION_NUMBER_PATTERN,
+    NOT_LOOKED_UP,
     LookupBudget,
     Outcome,
     SourceError,
@@ -91,11 +92,10 @@ class SodaVehicleSource:
         vehicles = await self._find_fhv_vehicles(columns.fhv, keys, budget)
         unmatched_keys = get_unmatched_keys(vehicles)
         absent_keys = [key for key in unmatched_keys if is_absent(vehicles[key])]
-        yellow_cabs, permit_rows = await asyncio.gather(
+        yellow_cabs, green_cabs = await asyncio.gather(
             self._find_medallions(columns.medallion, unmatched_keys, budget),
-            self._find_current_rows(GREEN_CAB_PERMITS, columns.permit, absent_keys, budget),
+            self._find_green_cabs(columns.permit, absent_keys, budget),
         )
-        green_cabs = convert_matches(permit_rows, parse_unlisted_green_cab)
         for fallback in (yellow_cabs, green_cabs):
             for key, outcome in fallback.items():
                 vehicles[key] = select_outcome([vehicles[key], outcome])
@@ -114,6 +114,28 @@ class SodaVehicleSource:
         return convert_matches(
             rows, lambda row: parse_fhv_vehicle(row, _select_permit(row, permit_rows))
         )
+
+    async def _find_green_cabs(
+        self, column: str, keys: Collection[str], budget: LookupBudget
+    ) -> VehicleOutcomes:
+        """Find permits, then the FHV row of the vehicle license that each permit names."""
+        permit_rows = await self._find_current_rows(GREEN_CAB_PERMITS, column, keys, budget)
+        license_numbers = {
+            license_number
+            for row in map(get_match, permit_rows.values())
+            if row and (license_number := get_permit_vehicle_license(row))
+        }
+        fhv_rows = await self._find_current_rows(
+            FHV_VEHICLES, _LICENSE_COLUMNS.fhv, license_numbers, budget
+        )
+
+        def parse_green_cab(permit_row: Row) -> VehicleRecord:
+            fhv_row = _get_joined_row(fhv_rows, get_permit_vehicle_license(permit_row))
+            if fhv_row is None:
+                return parse_unlisted_green_cab(permit_row)
+            return parse_fhv_vehicle(fhv_row, parse_permit(permit_row))
+
+        return convert_matches(permit_rows, parse_green_cab)
 
     async def _find_medallions(
         self, column: str, keys: Collection[str], budget: LookupBudget
@@ -165,11 +187,21 @@ def _get_row_date(dataset: Dataset, row: Row) -> date:
 
 def _select_permit(fhv_row: Row, permit_rows: Mapping[str, Outcome[Row]]) -> GreenCabPermit | None:
     """An FHV row keeps its permit number after the permit ends or moves to another vehicle."""
-    outcome = permit_rows.get(get_text(fhv_row, _PERMIT_COLUMNS.fhv))
+    permit_row = _get_joined_row(permit_rows, get_text(fhv_row, _PERMIT_COLUMNS.fhv))
+    if permit_row is None:
+        return None
+    permit_identifiers = {
+        get_text(permit_row, _LICENSE_COLUMNS.permit),
+        get_text(permit_row, PLATE_COLUMN),
+    } - {""}
+    fhv_identifiers = {get_text(fhv_row, _LICENSE_COLUMNS.fhv), get_text(fhv_row, PLATE_COLUMN)}
+    has_moved = permit_identifiers and permit_identifiers.isdisjoint(fhv_identifiers)
+    return None if has_moved else parse_permit(permit_row)
+
+
+def _get_joined_row(rows: Mapping[str, Outcome[Row]], key: str | None) -> Row | None:
+    """Return the row of `key` in a second list, or raise that list's `SourceError`."""
+    outcome = rows[key] if key else NOT_LOOKED_UP
     if isinstance(outcome, SourceError):
         raise outcome
-    if outcome is None or outcome.match is None:
-        return None
-    vehicle_license = get_permit_vehicle_license(outcome.match)
-    is_same_vehicle = vehicle_license in (None, get_text(fhv_row, _LICENSE_COLUMNS.fhv))
-    return parse_permit(outcome.match) if is_same_vehicle else None
+    return outcome.match
