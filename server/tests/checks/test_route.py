@@ -1,6 +1,8 @@
 import hashlib
+from unittest.mock import AsyncMock
 
 import pytest
+from redis import RedisError
 
 from dev.source.server import Fault, ResponseBarrier
 from rooflight.checks import service
@@ -139,6 +141,14 @@ async def test_each_device_has_its_own_cooldown(device_client, client, register_
     other_device = await register_device()
 
     response = await client.post("/checks", json=TICKETS_BODY, headers=other_device.headers)
+
+    assert response.status_code == 200
+
+
+async def test_check_is_answered_while_redis_fails(device_client, resources, monkeypatch):
+    monkeypatch.setattr(resources.redis, "evalsha", AsyncMock(side_effect=RedisError))
+
+    response = await device_client.post("/checks", json=TICKETS_BODY)
 
     assert response.status_code == 200
 
