@@ -44,6 +44,7 @@ def upgrade() -> None:
         sa.Column("checked_at", sa.DateTime(timezone=True)),
         sa.Column("source", sa.Text()),
         sa.Column("source_updated_at", sa.DateTime(timezone=True)),
+        sa.Column("dmv_updated_at", sa.DateTime(timezone=True)),
         sa.Column("content_hash", sa.LargeBinary()),
         sa.Column("content_json", sa.Text()),
         sa.Column("detection_state_json", sa.Text()),

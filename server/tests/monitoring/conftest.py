@@ -1,17 +1,20 @@
 import asyncio
 from contextlib import asynccontextmanager
 from datetime import UTC, datetime, timedelta
+from functools import partial
 from itertools import count
 
 import pytest
 
 from dev.purchases import grant_pro
-from dev.source.server import ResponseBarrier
+from rooflight.alerts.delivery import deliver_pushes
+from rooflight.monitoring import recording
 from rooflight.monitoring.daily_run import dispatch_daily_run
 from rooflight.monitoring.schedule import get_next_run_start
-from rooflight.public_data.soda import datasets
 from tests.fakes import FakeClock
 from tests.monitoring.subscriber import Subscriber
+
+OPERATION_TIMEOUT_SECONDS = 60
 
 
 @pytest.fixture
@@ -66,6 +69,7 @@ def run_due_tasks(clock, resources, task_queue):
     async def run_due_tasks(delay=timedelta()):
         clock.advance_time(delay)
         await dispatch_daily_run(resources)
+        await deliver_pushes(resources)
         await task_queue.run_tasks(resources)
 
     return run_due_tasks
@@ -82,17 +86,31 @@ def run_daily_job(clock, run_due_tasks):
 
 
 @pytest.fixture
-def pause_after_ticket_read(source):
-    """Runs `operation` until the source has read its ticket rows, and resumes it on exit."""
+def pause_before_call(monkeypatch):
+    """Runs `operation` up to its first call of `recording.<function_name>`, and resumes on exit."""
 
     @asynccontextmanager
-    async def pause_after_ticket_read(operation):
-        barrier = source.barrier = ResponseBarrier(datasets.TICKETS)
-        async with asyncio.TaskGroup() as task_group:
-            task = task_group.create_task(operation)
-            await barrier.reached.wait()
-            source.barrier = None
-            yield task
-            barrier.released.set()
+    async def pause_before_call(function_name, operation):
+        function = getattr(recording, function_name)
+        reached, released = asyncio.Event(), asyncio.Event()
 
-    return pause_after_ticket_read
+        async def call_when_released(*arguments):
+            monkeypatch.setattr(recording, function_name, function)
+            reached.set()
+            await released.wait()
+            return await function(*arguments)
+
+        monkeypatch.setattr(recording, function_name, call_when_released)
+        async with asyncio.timeout(OPERATION_TIMEOUT_SECONDS), asyncio.TaskGroup() as task_group:
+            task = task_group.create_task(operation)
+            await reached.wait()
+            yield task
+            released.set()
+
+    return pause_before_call
+
+
+@pytest.fixture
+def pause_after_lookup(pause_before_call):
+    """Pauses an operation that has its results and has not started to record them."""
+    return partial(pause_before_call, "lock_targets")

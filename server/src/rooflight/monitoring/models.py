@@ -58,8 +58,9 @@ class Snapshot(Base):
     checked_at: Mapped[datetime | None]
     source: Mapped[str | None]
     source_updated_at: Mapped[datetime | None]
+    dmv_updated_at: Mapped[datetime | None]
     content_hash: Mapped[bytes | None]
-    # The result without the fields that differ in every check.
+    # The result without its id and the times and source above, which change on their own.
     content_json: Mapped[str | None] = mapped_column(deferred=True)
     detection_state_json: Mapped[str | None] = mapped_column(deferred=True)
 

@@ -59,7 +59,7 @@ async def record_results(
         await lock_targets(session, {check.device_id for check, _ in results})
         current, changed = await _compare_with_snapshots(session, observations, now)
         alerts = await _replace_contents(session, changed)
-        await _update_check_times(session, current)
+        await _update_metadata(session, current)
         await insert_alerts(session, alerts, now)
         push_count = await add_pushes(session, alerts, now) if should_push else 0
     await publish_alert_signal(resources.redis, {alert.device_id for alert in alerts})
@@ -158,17 +158,16 @@ def _parse_state(snapshot_id: UUID, state_json: str | None) -> DetectionState:
         return DetectionState()
 
 
-async def _update_check_times(session: AsyncSession, observations: list[_Observation]) -> None:
-    """The results of one dataset share these values, so a batch needs only a few statements."""
-    snapshot_ids_by_values = defaultdict(list)
+async def _update_metadata(session: AsyncSession, observations: list[_Observation]) -> None:
+    """The results of one dataset share their metadata, so a batch needs only a few statements."""
+    snapshot_ids_by_metadata = defaultdict(list)
     for observation in observations:
-        result = observation.result
-        values = (result.checked_at, result.source, result.source_updated_at)
-        snapshot_ids_by_values[values].append(observation.check.snapshot_id)
-    for (checked_at, source, source_updated_at), snapshot_ids in snapshot_ids_by_values.items():
+        metadata = get_result_metadata(observation.result)
+        snapshot_ids_by_metadata[metadata].append(observation.check.snapshot_id)
+    for metadata, snapshot_ids in snapshot_ids_by_metadata.items():
         await session.execute(
             update(Snapshot)
             .where(is_any_of(Snapshot.id, snapshot_ids))
-            .values(checked_at=checked_at, source=source, source_updated_at=source_updated_at)
+            .values(metadata._asdict())
             .execution_options(synchronize_session=False)
         )

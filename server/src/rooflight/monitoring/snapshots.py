@@ -2,6 +2,8 @@
 
 import hashlib
 from dataclasses import dataclass
+from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID, uuid5
 
 import orjson
@@ -9,7 +11,7 @@ import structlog
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import ColumnElement, select
 
-from rooflight.checks.schemas import CheckRequest, CheckResult
+from rooflight.checks.schemas import CheckRequest, CheckResult, CheckSource
 from rooflight.monitoring.models import Snapshot
 from rooflight.resources import Resources
 
@@ -17,7 +19,13 @@ logger = structlog.get_logger(__name__)
 
 REQUEST_ADAPTER: TypeAdapter[CheckRequest] = TypeAdapter(CheckRequest)
 RESULT_ADAPTER: TypeAdapter[CheckResult] = TypeAdapter(CheckResult)
-VOLATILE_RESULT_FIELDS = {"id", "checked_at", "source", "source_updated_at"}
+VOLATILE_RESULT_FIELDS: dict[str, bool | set[str]] = {
+    "id": True,
+    "checked_at": True,
+    "source": True,
+    "source_updated_at": True,
+    "dmv_signal": {"source_updated_at"},
+}
 
 
 @dataclass(frozen=True, slots=True)
@@ -28,6 +36,15 @@ class MonitoredCheck:
     device_id: UUID
     content_hash: bytes | None
     request: CheckRequest
+
+
+class ResultMetadata(NamedTuple):
+    """The snapshot columns that every check updates, whether or not the content has changed."""
+
+    checked_at: datetime
+    source: CheckSource
+    source_updated_at: datetime | None
+    dmv_updated_at: datetime | None
 
 
 async def list_checks(
@@ -63,6 +80,16 @@ def build_next_request(request: CheckRequest, result: CheckResult) -> CheckReque
     return merge_history(request.model_copy(update=dict(result.last_seen)), request)
 
 
+def get_result_metadata(result: CheckResult) -> ResultMetadata:
+    dmv_signal = result.dmv_signal if result.kind == "vehicle" else None
+    return ResultMetadata(
+        checked_at=result.checked_at,
+        source=result.source,
+        source_updated_at=result.source_updated_at,
+        dmv_updated_at=dmv_signal.source_updated_at if dmv_signal else None,
+    )
+
+
 def serialize_content(result: CheckResult) -> str:
     return result.model_dump_json(exclude=VOLATILE_RESULT_FIELDS)
 
@@ -76,9 +103,12 @@ def restore_result(snapshot: Snapshot) -> CheckResult | None:
     """Return the latest result, or None before the baseline."""
     if snapshot.content_json is None:
         return None
+    content = orjson.loads(snapshot.content_json)
+    if dmv_signal := content.get("dmvSignal"):
+        dmv_signal["source_updated_at"] = snapshot.dmv_updated_at
     return RESULT_ADAPTER.validate_python(
         {
-            **orjson.loads(snapshot.content_json),
+            **content,
             "id": uuid5(snapshot.id, str(snapshot.checked_at)),
             "checked_at": snapshot.checked_at,
             "source": snapshot.source,

@@ -1,0 +1,129 @@
+"""The daily run on a Celery worker process, started through the development routes."""
+
+import asyncio
+import os
+import subprocess
+import sys
+from contextlib import ExitStack
+
+import pytest
+from sqlalchemy import update
+
+from dev.monitoring_routes import RUN_TIMEOUT
+from dev.monitoring_routes import router as monitoring_router
+from dev.source.server import ResponseBarrier
+from rooflight.clock import SystemClock
+from rooflight.monitoring.daily_run import LEASE_DURATION, enqueue_due_batches
+from rooflight.monitoring.models import Target
+from rooflight.monitoring.schedule import RunWindow
+from rooflight.public_data.soda import datasets
+from rooflight.task_queue import CeleryTaskQueue, create_celery
+from tests.monitoring.live_client import open_authenticated_connection, receive_message
+
+WORKER_COMMAND = [sys.executable, "-m", "celery", "-A", "dev.worker", "worker", "--pool", "solo"]
+WORKER_START_TIMEOUT_SECONDS = 120
+
+
+@pytest.fixture
+def clock():
+    return SystemClock()
+
+
+@pytest.fixture
+def task_queue(settings):
+    with create_celery(settings) as celery:
+        yield CeleryTaskQueue(celery)
+
+
+@pytest.fixture
+def app(app):
+    app.include_router(monitoring_router)
+    return app
+
+
+@pytest.fixture
+def start_worker(settings, source_url, pytestconfig):
+    environment = os.environ | {
+        "DATABASE_URL": settings.database_url,
+        "REDIS_URL": settings.redis_url,
+        "NYC_OPEN_DATA_URL": source_url,
+        "NYS_OPEN_DATA_URL": source_url,
+    }
+    with ExitStack() as stack:
+
+        def start_worker():
+            worker = stack.enter_context(
+                subprocess.Popen(
+                    [*WORKER_COMMAND, "--without-mingle"],
+                    cwd=pytestconfig.rootpath,
+                    env=environment,
+                )
+            )
+            stack.callback(worker.kill)
+            return worker
+
+        yield start_worker
+
+
+async def test_new_summons_gives_one_push_and_one_alert_that_open_tickets(
+    subscriber, start_worker, client
+):
+    start_worker()
+    ticket = subscriber.add_ticket()
+
+    await client.post("/dev/daily-run")
+
+    [alert] = await subscriber.list_alerts()
+    [push] = (await client.get(f"/dev/devices/{subscriber.device.id}/pushes")).json()
+    assert (alert["kind"], alert["summonsNumber"]) == ("ticketNew", ticket["summons_number"])
+    assert push["data"] == {
+        "alertId": alert["id"],
+        "alertKind": "ticketNew",
+        "checkKind": "tickets",
+    }
+    assert (await subscriber.get_latest_result("tickets"))["totalDueCents"] == 11_500
+
+
+async def test_alert_from_the_worker_is_signalled_on_the_websocket_of_the_api(
+    subscriber, start_worker, client, server_address
+):
+    start_worker()
+    subscriber.add_ticket()
+
+    async with open_authenticated_connection(server_address, subscriber.device) as connection:
+        await client.post("/dev/daily-run", params={"deviceId": str(subscriber.device.id)})
+
+        assert await receive_message(connection) == {"type": "alertsChanged"}
+
+
+async def test_batch_of_a_killed_worker_alerts_once_on_the_next_worker(
+    subscriber, start_worker, client, source, resources, clock
+):
+    first_worker = start_worker()
+    subscriber.add_ticket()
+    barrier = source.barrier = ResponseBarrier(datasets.TICKETS)
+    window = RunWindow(clock.get_current_time(), clock.get_current_time() + RUN_TIMEOUT)
+    daily_run = asyncio.create_task(client.post("/dev/daily-run"))
+    await asyncio.wait_for(barrier.reached.wait(), WORKER_START_TIMEOUT_SECONDS)
+
+    first_worker.kill()
+    source.barrier = None
+    start_worker()
+    async with resources.autocommit_engine.connect() as connection:
+        await connection.execute(
+            update(Target).values(next_attempt_at=Target.next_attempt_at - LEASE_DURATION)
+        )
+    await enqueue_due_batches(resources, window)
+    await daily_run
+
+    assert await subscriber.list_alert_kinds() == ["ticketNew"]
+    assert len(await subscriber.list_pushes()) == 1
+
+
+async def test_server_has_no_target_after_the_device_deletes_its_data(subscriber, client):
+    status_path = f"/dev/devices/{subscriber.device.id}/target"
+    assert (await client.get(status_path)).json() == {"hasTarget": True}
+
+    await subscriber.delete_target()
+
+    assert (await client.get(status_path)).json() == {"hasTarget": False}
