@@ -46,7 +46,9 @@ async def test_connection_without_a_credential_times_out(server_address, monkeyp
         assert await receive_close_code(connection) == 1008
 
 
-async def test_signals_resume_after_redis_closes_the_subscription(server_address, subscriber, redis):
+async def test_signals_resume_after_redis_closes_the_subscription(
+    server_address, subscriber, redis
+):
     async with open_authenticated_connection(server_address, subscriber.device) as connection:
         database_index = str((await redis.client_info())["db"])
         for redis_client in await redis.client_list(_type="pubsub"):

@@ -23,6 +23,7 @@ from rooflight.monitoring.snapshots import (
     REQUEST_ADAPTER,
     MonitoredCheck,
     build_next_request,
+    get_result_metadata,
     hash_content,
     serialize_content,
 )
