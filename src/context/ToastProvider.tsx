@@ -1,0 +1,43 @@
+import { useCallback, useState, type PropsWithChildren, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+
+import { radii, spacing } from '../constants/theme';
+import { ToastContext, type Toast } from './ToastContext';
+
+const TOAST_DURATION_MS = 5000;
+// Clears the tab bar and a screen's footer button.
+const TOAST_BOTTOM_OFFSET = 72;
+
+export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+  const [toast, setToast] = useState<(Toast & { sequenceNumber: number }) | null>(null);
+  const showToast = useCallback((nextToast: Toast) => {
+    AccessibilityInfo.announceForAccessibility(nextToast.message);
+    setToast((current) => ({ ...nextToast, sequenceNumber: (current?.sequenceNumber ?? 0) + 1 }));
+  }, []);
+
+  return (
+    <ToastContext value={showToast}>
+      {children}
+      {toast && (
+        <Snackbar
+          key={toast.sequenceNumber}
+          visible
+          accessibilityLiveRegion="none"
+          duration={TOAST_DURATION_MS}
+          action={toast.action}
+          onDismiss={() => setToast(null)}
+          style={styles.snackbar}
+          wrapperStyle={styles.wrapper}
+        >
+          {toast.message}
+        </Snackbar>
+      )}
+    </ToastContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapper: { bottom: TOAST_BOTTOM_OFFSET },
+  snackbar: { borderRadius: radii.control, marginHorizontal: spacing.screen },
+});

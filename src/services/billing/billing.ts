@@ -1,0 +1,5 @@
+import type { PaidFeature } from '../../domain/billing/entitlements';
+
+export interface Billing {
+  getEntitlements(): Promise<PaidFeature[]>;
+}
