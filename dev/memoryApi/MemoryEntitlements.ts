@@ -1,0 +1,5 @@
+import type { MemoryRoute } from './defineRoute';
+
+export class MemoryEntitlements {
+  readonly routes: MemoryRoute[] = [];
+}
