@@ -1,1 +1,45 @@
-export const notifications = {} as const;
+export const notifications = {
+  channels: { alerts: 'Ticket and status alerts', reminders: 'Deadline reminders' },
+  reminderBody: 'This deadline is due {{date}}.',
+  scheduleFailed: 'Your reminders could not be updated. Close and reopen Rooflight to try again.',
+  includedWithPro: 'Included with Rooflight Pro',
+  toggle: { title: 'Notifications', description: 'Deadline reminders and alerts' },
+  link: { title: 'Reminder preferences', description: 'Reminder days and quiet hours' },
+  off: {
+    title: 'Notifications are off',
+    message: 'You will get no reminders until you turn them on.',
+    action: 'Turn on notifications',
+  },
+  blocked: {
+    title: 'Your phone is blocking notifications',
+    message: 'Allow them to get reminders and alerts. Your Alerts inbox still fills.',
+    allow: 'Allow notifications',
+    openSettings: 'Open system settings',
+    openFailed: 'Open your phone’s settings, choose Rooflight, and allow notifications.',
+  },
+  offsets: {
+    label: 'How long before the due date',
+    sameDay: 'Same day',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+  },
+  settings: {
+    title: 'Reminders',
+    lockedTitle: 'Get reminded before each deadline',
+    lockedMessage:
+      'Rooflight Pro reminds you on the days you choose. Saving deadlines is always free.',
+    deliveryTime: 'Reminder time',
+    deliveryDefault: 'On each reminder day, in your phone’s time zone.',
+    deliveryMoved: 'Moved to the end of your quiet hours.',
+    defaultsTitle: 'Reminder days',
+    defaultsHint: 'New deadlines start with these. You can change them on each deadline.',
+    defaultsEmpty: 'With no day chosen, new deadlines start without reminders.',
+    quietTitle: 'Quiet hours',
+    quietToggle: 'Use quiet hours',
+    quietDescription: 'Drive at night? Reminders wait until you wake up.',
+    quietHourStart: 'Start time',
+    quietHourEnd: 'End time',
+    quietHint:
+      'Quiet hours apply to deadline reminders. Alerts from the daily check arrive early in the morning; your phone’s Do Not Disturb can silence them.',
+  },
+} as const;
