@@ -5,6 +5,8 @@ import { useRequiredContext } from './useRequiredContext';
 export interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** Points to raise the toast by, to clear a floating button. */
+  extraBottomOffset?: number;
 }
 
 export type ShowToast = (toast: Toast) => void;

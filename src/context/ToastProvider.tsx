@@ -28,7 +28,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
           action={toast.action}
           onDismiss={() => setToast(null)}
           style={styles.snackbar}
-          wrapperStyle={styles.wrapper}
+          wrapperStyle={{ bottom: TOAST_BOTTOM_OFFSET + (toast.extraBottomOffset ?? 0) }}
         >
           {toast.message}
         </Snackbar>
@@ -38,6 +38,5 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: TOAST_BOTTOM_OFFSET },
   snackbar: { borderRadius: radii.control, marginHorizontal: spacing.screen },
 });
