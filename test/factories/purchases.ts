@@ -1,15 +1,28 @@
-import { storedFakePurchases } from '../../dev/FakeBilling';
-import type { PaidFeature } from '../../src/domain/billing/entitlements';
+import {
+  createFakePurchase,
+  storedFakeStoreState,
+  type FakeStoreState,
+} from '../../dev/FakeBilling';
+import { grantFeatures, type PaidFeature } from '../../src/domain/billing/entitlements';
 import { storedEntitlements } from '../../src/services/storage/storedEntitlements';
 import { seedStoredValue } from '../storageSeed';
 
+/** Seeds the store account only, as on a new phone. */
+export function seedStoreState(overrides: Partial<FakeStoreState>) {
+  return seedStoredValue('standIn', storedFakeStoreState, {
+    ...storedFakeStoreState.defaultValue,
+    ...overrides,
+  });
+}
+
+/** Seeds the store account and the app's cache. The app sends the evidence when it starts. */
 export function seedPurchases(features: PaidFeature[]) {
+  const purchases = features.map((feature) =>
+    createFakePurchase(feature === 'monitorPro' ? 'yearly' : 'examUnlock', false),
+  );
+  const entitlements = grantFeatures(storedEntitlements.defaultValue, features);
   return {
-    ...seedStoredValue('standIn', storedFakePurchases, features),
-    ...seedStoredValue('app', storedEntitlements, {
-      ...storedEntitlements.defaultValue,
-      monitorPro: features.includes('monitorPro'),
-      examUnlock: features.includes('examUnlock'),
-    }),
+    ...seedStoreState({ purchases }),
+    ...seedStoredValue('app', storedEntitlements, entitlements),
   };
 }

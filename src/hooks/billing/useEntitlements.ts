@@ -8,6 +8,7 @@ export function useEntitlementsQuery(): UseQueryResult<Entitlements> {
   return useStoredValue(storedEntitlements);
 }
 
+/** Returns the cached entitlements. They never expire offline: only the server ends one. */
 export function useEntitlements(): Entitlements {
   return useEntitlementsQuery().data ?? storedEntitlements.defaultValue;
 }

@@ -1,1 +1,110 @@
-export const billing = {} as const;
+export const billing = {
+  title: 'Upgrade',
+  soldSeparately: 'Sold separately',
+  freeFeatures: 'Manual checks, saved deadlines and the exam preview stay free.',
+  terms: 'Terms',
+  privacy: 'Privacy',
+  stores: { appStore: 'the App Store', googlePlay: 'Google Play' },
+  monitorPro: {
+    name: 'Rooflight Pro',
+    summary: 'Daily checks, alerts and deadline reminders.',
+    benefits: {
+      dailyChecks: 'Public data checked every morning',
+      alerts: 'Alerts on tickets and license issues',
+      reminders: 'Reminders before each deadline',
+    },
+    owned: 'Rooflight Pro is active',
+  },
+  examUnlock: {
+    name: 'Exam unlock',
+    summary: 'All questions, explanations and mock exams. Pay once.',
+    benefits: {
+      questions: 'Every question, with explanations',
+      mockExams: 'Timed 80-question mock exams',
+      weakTopics: 'Weak-topic review and progress',
+    },
+    owned: 'The full exam practice is unlocked',
+  },
+  plans: {
+    label: 'Plan',
+    yearly: {
+      name: 'Yearly',
+      period: 'per year',
+      price: '{{price}} a year',
+    },
+    monthly: {
+      name: 'Monthly',
+      period: 'per month',
+      price: '{{price}} a month',
+    },
+    yearlyWithSaving: 'Yearly · save {{percent}}%',
+  },
+  subscribe: 'Subscribe for {{price}}',
+  startTrial: {
+    day_one: 'Start {{count}}-day free trial',
+    day_other: 'Start {{count}}-day free trial',
+    month_one: 'Start {{count}}-month free trial',
+    month_other: 'Start {{count}}-month free trial',
+  },
+  renewalTerms: {
+    regular: '{{price}}. Renews until you cancel.',
+    trial: 'Then {{price}}. Renews until you cancel.',
+  },
+  cancellationTerms: {
+    regular: 'To avoid the next charge, cancel in {{store}} at least 24 hours before it renews.',
+    trial: 'To pay nothing, cancel in {{store}} at least 24 hours before the trial ends.',
+  },
+  unlock: 'Unlock for {{price}}',
+  oneTimeTerms: 'One payment. Not a subscription.',
+  status: {
+    trialEnds: 'Your free trial ends {{date}}.',
+    periodEnds: 'The current period ends {{date}}.',
+    billedBy: 'Billed through {{store}}.',
+    paidOnce: 'Paid once. Nothing renews.',
+  },
+  manage: 'Manage subscription',
+  manageDescription: 'Change your plan or cancel in {{store}}.',
+  priceLoading: 'Loading the price…',
+  priceUnavailable: 'The price is not available right now.',
+  offline: {
+    title: 'You are offline',
+    message: 'Connect to the internet to see prices. What you already bought still works.',
+  },
+  unavailable: {
+    title: 'The store is unavailable',
+    message: 'We could not get the price from {{store}}. Try again in a moment.',
+  },
+  pending: {
+    title: 'Payment pending',
+    message:
+      'This unlocks when {{store}} confirms the payment. Open Rooflight again after you pay.',
+  },
+  failed: {
+    title: 'The purchase did not go through',
+    message:
+      'Check your payment method in {{store}} and try again. If you were charged, tap Restore purchases.',
+  },
+  rejected: {
+    title: 'We could not confirm your purchase',
+    message: 'Do not buy it again. Tap Restore purchases, or tell us and we will look into it.',
+    action: 'Report a problem',
+  },
+  restore: {
+    action: 'Restore purchases',
+    restored: 'Your purchases are restored.',
+    nothingFound: {
+      title: 'Nothing to restore',
+      message:
+        'We found no active purchase. Check that you are signed in to {{store}} with the account that you paid with.',
+    },
+    failed: {
+      title: 'Purchases could not be restored',
+      message: 'We could not reach {{store}}. Check your connection and try again.',
+    },
+  },
+  notificationOffer: {
+    message: 'Get a notification when a ticket or your license changes, and before each deadline.',
+    accept: 'Turn on reminders and alerts',
+    decline: 'Not now',
+  },
+} as const;

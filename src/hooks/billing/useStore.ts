@@ -1,0 +1,61 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { useServices } from '../../context/ServicesContext';
+import type { Store } from '../../domain/billing/entitlements';
+import {
+  getProductFeature,
+  type Catalog,
+  type ProductId,
+  type PurchaseOutcome,
+} from '../../domain/billing/products';
+import { useGrantFeatures } from './useEntitlementSync';
+
+export type PurchaseMutation = UseMutationResult<PurchaseOutcome, Error, ProductId>;
+type RestoreOutcome = 'restored' | 'nothingFound' | 'cancelled';
+
+export function useStore(): Store {
+  return useServices().billing.store;
+}
+
+export function useCatalogQuery(): UseQueryResult<Catalog> {
+  const { billing } = useServices();
+  return useQuery({
+    queryKey: ['catalog'],
+    queryFn: () => billing.getProducts(),
+    networkMode: 'online',
+    // Prices and trial eligibility change, so no visit shows those of an earlier one.
+    gcTime: 0,
+  });
+}
+
+export function usePurchase(): PurchaseMutation {
+  const { billing } = useServices();
+  const grantFeatures = useGrantFeatures();
+  return useMutation({
+    mutationFn: async (productId) => {
+      const outcome = await billing.purchase(productId);
+      if (outcome === 'purchased') await grantFeatures([getProductFeature(productId)]);
+      return outcome;
+    },
+    meta: { handlesError: true },
+  });
+}
+
+export function useRestore(): UseMutationResult<RestoreOutcome, Error, void> {
+  const { billing } = useServices();
+  const grantFeatures = useGrantFeatures();
+  return useMutation({
+    mutationFn: async () => {
+      if ((await billing.restore()) === 'cancelled') return 'cancelled';
+      const { ownedFeatures } = await billing.getEntitlements();
+      await grantFeatures(ownedFeatures);
+      return ownedFeatures.length > 0 ? 'restored' : 'nothingFound';
+    },
+    meta: { handlesError: true },
+  });
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import type { PaidFeature } from '../../domain/billing/entitlements';
+import { subscriptionManagementUrls } from '../../domain/billing/products';
+import { useEntitlements } from '../../hooks/billing/useEntitlements';
+import { useStore } from '../../hooks/billing/useStore';
+import { useOpenLink } from '../../hooks/useOpenLink';
+import { featureIcons } from './featureIcons';
+import { RestoreButton } from './RestoreButton';
+import { useOwnedDescription, useStoreName } from './useBillingText';
+
+function FeatureRow({ feature }: { feature: PaidFeature }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOwned = useEntitlements()[feature];
+  const ownedDescription = useOwnedDescription(feature);
+  return (
+    <ListRow
+      icon={isOwned ? 'checkmark-circle' : featureIcons[feature]}
+      tone={isOwned ? 'success' : 'info'}
+      title={t(`billing.${feature}.name`)}
+      description={isOwned ? ownedDescription : t(`billing.${feature}.summary`)}
+      onPress={() => navigation.navigate('Paywall', { feature })}
+    />
+  );
+}
+
+/** The state of both purchases, for Settings. */
+export function SubscriptionCard(): ReactElement {
+  const { t } = useTranslation();
+  const openLink = useOpenLink();
+  const { monitorPro } = useEntitlements();
+  const managementUrl = subscriptionManagementUrls[useStore()];
+  const store = useStoreName();
+  return (
+    <ListGroup>
+      <FeatureRow feature="monitorPro" />
+      {monitorPro && (
+        <ListRow
+          icon="card-outline"
+          title={t('billing.manage')}
+          description={t('billing.manageDescription', { store })}
+          trailingIcon="open-outline"
+          onPress={() => openLink(managementUrl)}
+        />
+      )}
+      <FeatureRow feature="examUnlock" />
+      <RestoreButton />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import type { PaidFeature } from '../../domain/billing/entitlements';
+import { useEntitlements } from '../../hooks/billing/useEntitlements';
+import { useStore } from '../../hooks/billing/useStore';
+import { useNow } from '../../hooks/useClock';
+import { useFormatters } from '../../hooks/useFormatters';
+
+export function useStoreName(): string {
+  return useTranslation().t(`billing.stores.${useStore()}`);
+}
+
+/** Describes the billing state of a `feature` that the user owns. */
+export function useOwnedDescription(feature: PaidFeature): string {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { trialActive, expiresAt } = useEntitlements();
+  const store = useStoreName();
+  const now = useNow();
+
+  if (feature === 'examUnlock') return t('billing.status.paidOnce');
+  // The date is unknown until the server has verified the purchase or its latest renewal.
+  if (!expiresAt || new Date(expiresAt) <= now) return t('billing.status.billedBy', { store });
+  const date = formatDate(expiresAt);
+  return t(trialActive ? 'billing.status.trialEnds' : 'billing.status.periodEnds', { date });
+}
