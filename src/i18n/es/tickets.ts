@@ -1,4 +1,120 @@
 import type { tickets as english } from '../en/tickets';
 import type { Translation } from '../translation';
+import { violations } from './violations';
 
-export const tickets: Translation<typeof english> = {};
+export const tickets: Translation<typeof english> = {
+  violations,
+  untranslatedViolation: 'Otra infracción ({{text}})',
+  totalDue: 'Total por pagar',
+  totalAtLeast: 'Total mínimo por pagar',
+  openCount_one: '{{count}} multa pendiente',
+  openCount_other: '{{count}} multas pendientes',
+  amountDue: '{{amount}} por pagar',
+  amountDueAtLeast: 'al menos {{amount}} por pagar',
+  inJudgment: '{{amount}} con fallo judicial',
+  noneOpen: 'No se encontraron multas pendientes para {{plate}}',
+  publicationDelay: 'Una multa nueva puede tardar una o dos semanas en aparecer.',
+  overview: {
+    balance: 'La ciudad muestra {{amount}} en multas sin pagar.',
+    inJudgment: 'La ciudad muestra {{amount}} en multas con fallo judicial.',
+    lateFee: 'Una multa de {{amount}} podría tener un recargo {{when}}.',
+    judgment: 'Una multa de {{amount}} podría pasar a fallo judicial {{when}}.',
+  },
+  when: { imminent: 'en cualquier momento', days_one: 'mañana', days_other: 'en {{count}} días' },
+  filter: {
+    label: 'Multas que se muestran',
+    open: 'Pendientes ({{total}})',
+    all: 'Todas ({{total}})',
+  },
+  summons: 'Citación {{number}}',
+  noDate: 'Fecha no disponible',
+  new: 'Nueva',
+  statuses: {
+    open: 'Pendiente',
+    paid: 'Pagada',
+    closed: 'Sin saldo',
+    writtenOff: 'Dada de baja',
+    unknown: 'Monto no disponible',
+    unlisted: 'Ya no aparece',
+    inJudgment: 'Con fallo judicial',
+    hearingPending: 'Audiencia pendiente',
+    lateFee: 'Posible recargo {{when}}',
+    judgment: 'Posible fallo judicial {{when}}',
+  },
+  explanations: {
+    open: 'Los datos de la ciudad no tienen una fecha válida para esta multa, así que no se pueden estimar los recargos.',
+    paid: 'Los datos de la ciudad muestran un pago y ningún saldo.',
+    closed: 'Los datos de la ciudad no muestran saldo en esta multa.',
+    writtenOff:
+      'La ciudad muestra esta multa sin montos, lo que suele indicar que fue dada de baja.',
+    unknown: 'No se pudo leer el monto, así que no está en su total. Busque esta multa en CityPay.',
+    unlisted:
+      'Esta multa ya no está en los datos públicos de la ciudad, así que no está en su total. Eso no prueba que se haya pagado o anulado.',
+    inJudgment:
+      'Acumula un interés del 9% anual. Con más de $350 en fallos, pueden inmovilizar o remolcar el vehículo.',
+    hearingPending: 'El saldo sigue apareciendo hasta que se decida la audiencia.',
+    lateFee:
+      'Estimado: la ciudad puede agregar {{amount}} desde el {{date}}, a menos que usted pague o dispute la multa antes.',
+    judgment:
+      'Estimado: {{amount}} pueden pasar a fallo judicial desde el {{date}}. Luego acumulan intereses y cuentan para inmovilizar el vehículo.',
+  },
+  pay: 'Pagar',
+  dispute: 'Disputar',
+  detail: {
+    title: 'Multa',
+    details: 'Detalles',
+    amounts: 'Montos',
+    lastAmountDue: 'Último saldo conocido',
+    copyHint:
+      'Pagar y Disputar copian el número de citación para que lo pegue en el sitio de la ciudad.',
+    missing: {
+      title: 'No se encontró la multa',
+      message: 'No está entre las multas guardadas de su placa actual.',
+    },
+  },
+  fields: {
+    summonsNumber: 'Número de citación',
+    issueDate: 'Fecha',
+    issueTime: 'Hora',
+    borough: 'Condado',
+    agency: 'Emitida por',
+    disputeStatus: 'Disputa',
+    judgmentDate: 'Fecha del fallo',
+    firstSeenAt: 'Vista por primera vez',
+    lastSeenAt: 'Vista por última vez',
+    fineCents: 'Multa',
+    penaltyCents: 'Recargos por atraso',
+    interestCents: 'Intereses',
+    reductionCents: 'Reducción',
+    paymentCents: 'Pagos',
+    amountDueCents: 'Saldo por pagar',
+  },
+  agencies: {
+    trafficEnforcement: 'Agentes de tránsito',
+    transportation: 'Departamento de Transporte',
+    police: 'Departamento de Policía',
+    sanitation: 'Departamento de Sanidad',
+    transitAuthority: 'Autoridad de Tránsito',
+    portAuthority: 'Autoridad Portuaria',
+    parks: 'Departamento de Parques',
+    fire: 'Departamento de Bomberos',
+    sheriff: 'Oficina del Alguacil',
+    tlc: 'TLC',
+    other: 'Otra agencia',
+  },
+  boroughs: {
+    manhattan: 'Manhattan',
+    brooklyn: 'Brooklyn',
+    queens: 'Queens',
+    bronx: 'El Bronx',
+    statenIsland: 'Staten Island',
+  },
+  disputeStatuses: {
+    pending: 'Aún sin decidir',
+    upheld: 'Multa confirmada',
+    reduced: 'Monto reducido',
+    dismissed: 'Multa anulada',
+    reinstated: 'Multa restablecida',
+    other: 'Resultado incierto',
+  },
+};

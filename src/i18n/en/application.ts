@@ -1,0 +1,47 @@
+export const application = {
+  statuses: {
+    incomplete: 'In progress',
+    pendingInterview: 'Interview pending',
+    underReview: 'Under review',
+    approved: 'Shown as approved',
+    denied: 'Shown as denied',
+    unknown: 'Status unclear',
+  },
+  explanations: {
+    incomplete:
+      'TLC lists your application as incomplete. That is normal until every step is processed.',
+    pendingInterview: 'TLC’s data shows that a fitness interview comes next.',
+    underReview: 'TLC’s data shows that it is reviewing your application.',
+    approved: 'TLC’s data shows that your license was issued.',
+    denied: 'Ask TLC what you can do next.',
+    unknown: 'Ask TLC where your application stands.',
+  },
+  progress: '{{completeCount}} of {{totalCount}} steps done',
+  daysLeft_one: '{{count}} day left',
+  daysLeft_other: '{{count}} days left',
+  lastDay: 'Last day',
+  interview: 'Interview on {{date}}',
+  checklist: 'Your steps',
+  requirements: {
+    drugTest: 'Drug test',
+    wavCourse: 'Wheelchair (WAV) course',
+    defensiveDriving: 'Defensive driving course',
+    driverExam: 'TLC driver exam',
+    medicalForm: 'Medical form',
+    fingerprints: 'Fingerprints and photo',
+    dmvLicenseCopy: 'Copy of your DMV license',
+    otherItems: 'Other items (see TLC UP)',
+  },
+  requirementStatuses: { needed: 'Needed', complete: 'Done', unknown: 'Unknown' },
+  fields: {
+    number: 'Application number',
+    applicationDate: 'Filed on',
+    deadlineDate: 'Day 90 (estimate)',
+    interviewDate: 'Fitness interview',
+  },
+  driverMode: {
+    title: 'Congratulations!',
+    message: 'Driver mode checks your new license, your vehicle and its tickets.',
+    action: 'Switch to driver mode',
+  },
+} as const;
