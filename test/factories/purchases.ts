@@ -4,7 +4,9 @@ import {
   type FakeStoreState,
 } from '../../dev/FakeBilling';
 import { grantFeatures, type PaidFeature } from '../../src/domain/billing/entitlements';
+import type { KeyValueStorage } from '../../src/services/storage/storage';
 import { storedEntitlements } from '../../src/services/storage/storedEntitlements';
+import { readStoredValue } from '../../src/services/storage/storedValue';
 import { seedStoredValue } from '../storageSeed';
 
 /** Seeds the store account only, as on a new phone. */
@@ -25,4 +27,9 @@ export function seedPurchases(features: PaidFeature[]) {
     ...seedStoreState({ purchases }),
     ...seedStoredValue('app', storedEntitlements, entitlements),
   };
+}
+
+export async function readCachedFeatures(storage: KeyValueStorage) {
+  const entitlements = await readStoredValue(storage, storedEntitlements);
+  return (['monitorPro', 'examUnlock'] as const).filter((feature) => entitlements[feature]);
 }

@@ -47,9 +47,7 @@ function useSyncQueryOptions(): UseQueryOptions<SyncResult> {
       if (!hasPurchases || signal.aborted) return { store, verification: null, needsRetry: false };
 
       const previous = client.getQueryData<SyncResult>(SYNC_QUERY_KEY)?.verification ?? null;
-      const verification = await verifyEvidence(api, store.evidence, previous, signal).catch(
-        () => null,
-      );
+      const verification = await verifyEvidence(api, store.evidence, previous).catch(() => null);
       // A newer purchase or the deletion of all data aborts the sync, whose result is then stale.
       if (!signal.aborted) {
         // Without the server, the store on this phone can add to the cache but not remove from it.

@@ -13,10 +13,11 @@ import {
   type ProductId,
   type PurchaseOutcome,
 } from '../../domain/billing/products';
+import { verifyEvidence } from '../../services/api/entitlementsApi';
 import { useGrantFeatures } from './useEntitlementSync';
 
 export type PurchaseMutation = UseMutationResult<PurchaseOutcome, Error, ProductId>;
-type RestoreOutcome = 'restored' | 'nothingFound' | 'cancelled';
+type RestoreOutcome = 'restored' | 'nothingFound' | 'rejected' | 'cancelled';
 
 export function useStore(): Store {
   return useServices().billing.store;
@@ -47,14 +48,19 @@ export function usePurchase(): PurchaseMutation {
 }
 
 export function useRestore(): UseMutationResult<RestoreOutcome, Error, void> {
-  const { billing } = useServices();
+  const { api, billing } = useServices();
   const grantFeatures = useGrantFeatures();
   return useMutation({
     mutationFn: async () => {
       if ((await billing.restore()) === 'cancelled') return 'cancelled';
-      const { ownedFeatures } = await billing.getEntitlements();
-      await grantFeatures(ownedFeatures);
-      return ownedFeatures.length > 0 ? 'restored' : 'nothingFound';
+      const { ownedFeatures, evidence } = await billing.getEntitlements();
+      if (ownedFeatures.length === 0) return 'nothingFound';
+      const features = await verifyEvidence(api, evidence, null).then(
+        ({ entitlements }) => ownedFeatures.filter((feature) => entitlements[feature]),
+        () => ownedFeatures,
+      );
+      await grantFeatures(features);
+      return features.length === ownedFeatures.length ? 'restored' : 'rejected';
     },
     meta: { handlesError: true },
   });

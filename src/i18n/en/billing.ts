@@ -63,7 +63,7 @@ export const billing = {
     paidOnce: 'Paid once. Nothing renews.',
   },
   manage: 'Manage subscription',
-  manageDescription: 'Change your plan or cancel in {{store}}.',
+  manageDescription: 'See billing details or cancel in {{store}}.',
   priceLoading: 'Loading the price…',
   priceUnavailable: 'The price is not available right now.',
   offline: {
@@ -96,6 +96,10 @@ export const billing = {
       title: 'Nothing to restore',
       message:
         'We found no active purchase. Check that you are signed in to {{store}} with the account that you paid with.',
+    },
+    rejected: {
+      title: 'A purchase could not be confirmed',
+      message: 'Do not buy it again. Try later, or report the problem from Settings.',
     },
     failed: {
       title: 'Purchases could not be restored',

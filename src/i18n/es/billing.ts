@@ -69,7 +69,7 @@ export const billing: Translation<typeof english> = {
     paidOnce: 'Pagó una sola vez. No se renueva.',
   },
   manage: 'Administrar suscripción',
-  manageDescription: 'Cambie de plan o cancele en {{store}}.',
+  manageDescription: 'Vea los cobros o cancele en {{store}}.',
   priceLoading: 'Cargando el precio…',
   priceUnavailable: 'El precio no está disponible por ahora.',
   offline: {
@@ -102,6 +102,10 @@ export const billing: Translation<typeof english> = {
       title: 'No hay nada que restaurar',
       message:
         'No encontramos ninguna compra activa. Revise que haya iniciado sesión en {{store}} con la cuenta con la que pagó.',
+    },
+    rejected: {
+      title: 'No se pudo confirmar una compra',
+      message: 'No vuelva a comprar. Intente más tarde o reporte el problema desde Ajustes.',
     },
     failed: {
       title: 'No se pudieron restaurar las compras',

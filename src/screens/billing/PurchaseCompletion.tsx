@@ -3,13 +3,18 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConfirmDialog } from '../../components/Dialog';
 import { useToast } from '../../context/ToastContext';
 import type { PaidFeature } from '../../domain/billing/entitlements';
 import { useEntitlements } from '../../hooks/billing/useEntitlements';
+import {
+  useEnableNotifications,
+  useNotificationStatus,
+} from '../../hooks/deadlines/useNotifications';
 
 /**
- * Closes the Paywall once `feature` is unlocked. It observes the entitlements, so a restore and a
- * pending payment that completes later end in the same way as a purchase.
+ * Offers notifications to a new subscriber, and closes the Paywall once `feature` is unlocked. It
+ * observes the entitlements, so a restore and a completed pending payment end as a purchase does.
  */
 export function PurchaseCompletion({ feature }: { feature: PaidFeature }): ReactElement | null {
   const { t } = useTranslation();
@@ -18,8 +23,13 @@ export function PurchaseCompletion({ feature }: { feature: PaidFeature }): React
   const showToast = useToast();
   const entitlements = useEntitlements();
   const [initialEntitlements] = useState(entitlements);
+  const notificationStatus = useNotificationStatus();
+  const enableNotifications = useEnableNotifications();
+  const [isOfferDeclined, setIsOfferDeclined] = useState(false);
 
-  const isComplete = entitlements[feature] && !initialEntitlements[feature];
+  const isNewSubscriber = entitlements.monitorPro && !initialEntitlements.monitorPro;
+  const isOfferOpen = isNewSubscriber && notificationStatus === 'off' && !isOfferDeclined;
+  const isComplete = entitlements[feature] && !initialEntitlements[feature] && !isOfferOpen;
 
   useEffect(() => {
     if (!isComplete || !isFocused) return;
@@ -28,5 +38,16 @@ export function PurchaseCompletion({ feature }: { feature: PaidFeature }): React
     navigation.goBack();
   }, [feature, isComplete, isFocused, navigation, showToast, t]);
 
-  return null;
+  if (!isOfferOpen) return null;
+  return (
+    <ConfirmDialog
+      title={t('billing.monitorPro.owned')}
+      message={t('billing.notificationOffer.message')}
+      confirmLabel={t('billing.notificationOffer.accept')}
+      cancelLabel={t('billing.notificationOffer.decline')}
+      loading={enableNotifications.isPending}
+      onConfirm={() => enableNotifications.mutate()}
+      onDismiss={() => setIsOfferDeclined(true)}
+    />
+  );
 }

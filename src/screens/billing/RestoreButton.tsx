@@ -31,7 +31,7 @@ export function RestoreButton({ disabled }: { disabled?: boolean }): ReactElemen
         loading={restore.isPending}
         onPress={restorePurchases}
       />
-      {(outcome === 'failed' || outcome === 'nothingFound') && (
+      {(outcome === 'failed' || outcome === 'nothingFound' || outcome === 'rejected') && (
         <Dialog title={t(`billing.restore.${outcome}.title`)} onDismiss={restore.reset}>
           <Text color="onSurfaceVariant">{t(`billing.restore.${outcome}.message`, { store })}</Text>
           <Button label={t('common.done')} onPress={restore.reset} />

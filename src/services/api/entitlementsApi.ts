@@ -10,7 +10,6 @@ export async function verifyEvidence(
   api: ApiClient,
   evidence: Evidence[],
   lastVerification: Verification | null,
-  signal: AbortSignal,
 ): Promise<Verification> {
   if (lastVerification) {
     const { deviceId } = await api.getCredential();
@@ -21,7 +20,6 @@ export async function verifyEvidence(
   const entitlements = await api.sendRequest((client) =>
     client.PUT('/entitlements/refresh', { body: { evidence } }),
   );
-  if (signal.aborted) throw new Error('signal was aborted.');
   // The request replaces a rejected credential, so the id is read after it.
   const { deviceId } = await api.getCredential();
   return { deviceId, evidence, entitlements, receivedAt: new Date() };
