@@ -86,3 +86,8 @@ class TestUnreachableRedis:
         response = await device_client.post("/support-reports", data={"message": "Hi"})
 
         assert response.status_code == 202
+
+    async def test_manual_check_succeeds(self, device_client):
+        request = {"kind": "driver", "licenseNumber": "5100001"}
+
+        assert (await device_client.post("/checks", json=request)).status_code == 200

@@ -1,11 +1,12 @@
 import asyncio
+import ssl
 from contextlib import nullcontext
 
 import pytest
 
 from rooflight.celery_app import create_worker
 from rooflight.support.service import MAIL_REPORT_TASK
-from rooflight.task_queue import CeleryTaskQueue
+from rooflight.task_queue import CeleryTaskQueue, create_celery
 
 
 @pytest.fixture
@@ -51,3 +52,9 @@ async def test_failed_task_is_logged_by_name_without_its_exception_message(
 def test_beat_schedules_only_the_tasks_with_a_schedule(worker):
     assert "support.enqueue_due_reports" in worker.conf.beat_schedule
     assert MAIL_REPORT_TASK not in worker.conf.beat_schedule
+
+
+def test_broker_certificate_is_verified_over_tls(settings):
+    celery = create_celery(settings.model_copy(update={"redis_url": "rediss://redis.invalid"}))
+
+    assert celery.connection_for_write().ssl == {"ssl_cert_reqs": ssl.CERT_REQUIRED}

@@ -1,6 +1,7 @@
 """Publishes Celery messages. PostgreSQL records the pending work; a message only triggers it."""
 
 import asyncio
+import ssl
 from typing import Protocol
 
 import structlog
@@ -40,6 +41,9 @@ def create_celery(settings: Settings) -> Celery:
             "socket_timeout": BROKER_TIMEOUT_SECONDS,
         },
     )
+    if settings.redis_url.startswith("rediss://"):
+        # Celery's default for rediss:// skips certificate verification.
+        celery.conf.broker_use_ssl = {"ssl_cert_reqs": ssl.CERT_REQUIRED}
     return celery
 
 
