@@ -37,10 +37,12 @@ export class FakePush implements Push {
   private readonly tokenChanges = new Emitter();
   private readonly receivedNotifications = new Emitter<NotificationData>();
   private readonly openedNotifications = new Emitter<NotificationData>();
+  private readonly scheduleChanges = new Emitter<ScheduledReminder[]>();
   private unhandledTap: NotificationData | null = null;
 
   readonly onTokenChange = this.tokenChanges.subscribe;
   readonly onReceive = this.receivedNotifications.subscribe;
+  readonly onScheduleChange = this.scheduleChanges.subscribe;
 
   constructor(private readonly storage: SecureStorage) {}
 
@@ -131,7 +133,9 @@ export class FakePush implements Push {
     return token;
   }
 
-  private saveReminders(reminders: ScheduledReminder[]): Promise<void> {
-    return writeStoredValue(this.storage, storedReminders, sortBy(reminders, 'triggerAt'));
+  private async saveReminders(reminders: ScheduledReminder[]): Promise<void> {
+    const sortedReminders = sortBy(reminders, 'triggerAt');
+    await writeStoredValue(this.storage, storedReminders, sortedReminders);
+    this.scheduleChanges.emit(sortedReminders);
   }
 }

@@ -20,11 +20,13 @@ export interface Formatters {
   formatTime: DateFormatter;
   /** Mar 4, 2028, 5:42 AM */
   formatDateTime: DateFormatter;
+  /** 5 AM, for an hour from 0 to 23 */
+  formatHour: (hour: number) => string;
 }
 
 function createFormatters(
   locale: Locale,
-  patterns: { date: string; monthDay: string; time: string },
+  patterns: { date: string; monthDay: string; time: string; hour: string },
 ): Formatters {
   const createFormatter =
     (pattern: string): DateFormatter =>
@@ -36,12 +38,23 @@ function createFormatters(
     formatWeekdayDate: createFormatter(`EEE, ${patterns.monthDay}`),
     formatTime: createFormatter(patterns.time),
     formatDateTime: createFormatter(`${patterns.date}, ${patterns.time}`),
+    formatHour: (hour) => format(new Date(2000, 0, 1, hour), patterns.hour, { locale }),
   };
 }
 
 export const formattersByLanguage: Record<Language, Formatters> = {
-  en: createFormatters(enUS, { date: 'MMM d, yyyy', monthDay: 'MMM d', time: 'h:mm a' }),
-  es: createFormatters(es, { date: 'd MMM yyyy', monthDay: 'd MMM', time: 'h:mm aaaa' }),
+  en: createFormatters(enUS, {
+    date: 'MMM d, yyyy',
+    monthDay: 'MMM d',
+    time: 'h:mm a',
+    hour: 'h a',
+  }),
+  es: createFormatters(es, {
+    date: 'd MMM yyyy',
+    monthDay: 'd MMM',
+    time: 'h:mm aaaa',
+    hour: 'h aaaa',
+  }),
 };
 
 const dollarFormat = new Intl.NumberFormat('en-US', { style: 'currency', currency: 'USD' });

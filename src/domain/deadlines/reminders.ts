@@ -5,7 +5,7 @@ import { addCalendarDays, parseCalendarDate, type CalendarDate } from '../calend
 import type { Deadline } from './deadline';
 import type { ReminderPreferences } from './reminderPreferences';
 
-const REMINDER_HOUR = 9;
+export const REMINDER_HOUR = 9;
 /** iOS holds at most 64 pending notifications for an app. */
 const MAX_SCHEDULED_REMINDER_COUNT = 60;
 

@@ -1,0 +1,26 @@
+import { listSuggestions, type Suggestion } from '../../domain/deadlines/suggestions';
+import { useSavedResults } from '../monitor/useSavedResults';
+import { useToday } from '../useClock';
+import { useDeadlines, useHandledSuggestionKeys } from './useDeadlines';
+
+export function useSuggestions(): Suggestion[] {
+  const today = useToday();
+  const results = useSavedResults().data;
+  const deadlines = useDeadlines().data;
+  const handledKeys = useHandledSuggestionKeys().data;
+  if (!results || !deadlines || !handledKeys) return [];
+
+  const vehicle = results.vehicle?.vehicle;
+  const recordDates = {
+    licenseExpiration: results.driver?.driver?.expirationDate,
+    vehicleExpiration: vehicle?.expirationDate,
+    permitExpiration: vehicle?.permit?.expirationDate,
+    applicationDeadline: results.application?.deadlineDate,
+  };
+  return listSuggestions({ recordDates, deadlines, handledKeys, today });
+}
+
+/** False for an unknown vehicle, which then gets the shorter inspection interval. */
+export function useIsGreenCab(): boolean {
+  return useSavedResults().data?.vehicle?.vehicle?.vehicleClass === 'greenCab';
+}

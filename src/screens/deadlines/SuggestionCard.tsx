@@ -1,0 +1,105 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Column, Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { spacing, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { getDrugTestWindowStart, type Suggestion } from '../../domain/deadlines/suggestions';
+import { useCreateDeadline, useDismissSuggestion } from '../../hooks/deadlines/useDeadlines';
+import { useSuggestions } from '../../hooks/deadlines/usePublicRecord';
+import { useReminderPreferences } from '../../hooks/deadlines/useReminderPreferences';
+import { useColors } from '../../hooks/useColors';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { Formatters } from '../../i18n/formatters';
+import { useDeadlineToast } from './useDeadlineToast';
+
+function describeSuggestion(
+  suggestion: Suggestion,
+  t: TFunction,
+  { formatDate }: Formatters,
+): string {
+  const dueDate = formatDate(suggestion.dueDate);
+  switch (suggestion.kind) {
+    case 'drugTest':
+      return t('deadlines.suggestion.drugTest.detail', {
+        windowStart: formatDate(getDrugTestWindowStart(suggestion.dueDate)),
+        dueDate,
+      });
+    case 'application':
+      return t('deadlines.suggestion.application.detail', { dueDate });
+    default:
+      return t('deadlines.suggestion.renewalDetail', {
+        finalDate: formatDate(suggestion.finalDate),
+        dueDate,
+      });
+  }
+}
+
+/** Offers one suggestion at a time, so that the user's own deadlines stay in view. */
+export function SuggestionCard(): ReactElement | null {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const formatters = useFormatters();
+  const showToast = useDeadlineToast();
+  const suggestions = useSuggestions();
+  const preferences = useReminderPreferences().data;
+  const createDeadline = useCreateDeadline();
+  const dismissSuggestion = useDismissSuggestion();
+
+  const [suggestion] = suggestions;
+  if (!suggestion || !preferences) return null;
+  const { key, kind, type, dueDate } = suggestion;
+  const title = t(`deadlines.suggestion.${kind}.title`);
+  const description = describeSuggestion(suggestion, t, formatters);
+  const addSuggestion = (): void =>
+    createDeadline.mutate(
+      {
+        type,
+        title,
+        dueDate,
+        notes: description,
+        reminderOffsetsDays: preferences.defaultOffsetsDays,
+        suggestionKey: key,
+      },
+      {
+        onSuccess: () =>
+          showToast({
+            message: t('deadlines.added', { title, date: formatters.formatDate(dueDate) }),
+          }),
+      },
+    );
+
+  return (
+    <Card style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
+      <Column accessible>
+        <Text variant="caption" color="primary">
+          {t('deadlines.suggestion.source', { count: suggestions.length })}
+        </Text>
+        <Text variant="cardTitle">{t(`deadlines.suggestion.${kind}.question`)}</Text>
+        <Text color="onSurfaceVariant">{description}</Text>
+      </Column>
+      <Row wrap gap="lg">
+        <Button
+          label={t('deadlines.suggestion.add')}
+          accessibilityLabel={t('deadlines.suggestion.addLabel', { title })}
+          onPress={addSuggestion}
+          style={styles.addButton}
+        />
+        <Button
+          variant="text"
+          label={t('deadlines.suggestion.dismiss')}
+          onPress={() => dismissSuggestion.mutate(key)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, borderWidth: 0 },
+  addButton: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: spacing.xl },
+});

@@ -1,0 +1,125 @@
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ConfirmDialog } from '../../components/Dialog';
+import { toCalendarDate } from '../../domain/calendarDate';
+import type { Deadline, DeadlineInput } from '../../domain/deadlines/deadline';
+import { getNextOccurrence, type NextOccurrence } from '../../domain/deadlines/nextOccurrence';
+import {
+  useCreateDeadline,
+  useDeadlines,
+  useDeleteDeadline,
+  useUpdateDeadline,
+} from '../../hooks/deadlines/useDeadlines';
+import { useIsGreenCab } from '../../hooks/deadlines/usePublicRecord';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useDeadlineToast } from './useDeadlineToast';
+
+interface DeadlineActions {
+  toggleCompletion: (deadline: Deadline) => void;
+  requestDeletion: (deadline: Deadline) => void;
+  /** The confirmation dialogs of both actions, for the caller to render. */
+  dialogs: ReactElement;
+}
+
+/** The actions that the list and the form share. `onFinish` runs once one is saved and answered. */
+export function useDeadlineActions(onFinish?: () => void): DeadlineActions {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const showToast = useDeadlineToast();
+  const deadlines = useDeadlines().data ?? [];
+  const isGreenCab = useIsGreenCab();
+  const createDeadline = useCreateDeadline();
+  const updateDeadline = useUpdateDeadline();
+  const deleteDeadline = useDeleteDeadline();
+  const [deadlineToDelete, setDeadlineToDelete] = useState<Deadline | null>(null);
+  const [offer, setOffer] = useState<(NextOccurrence & { completedDeadline: Deadline }) | null>(
+    null,
+  );
+
+  const finishAction = (message: string, onUndo?: () => void): void => {
+    setDeadlineToDelete(null);
+    setOffer(null);
+    showToast({
+      message,
+      action: onUndo && { label: t('deadlines.completion.undo'), onPress: onUndo },
+    });
+    onFinish?.();
+  };
+
+  const reopenDeadline = (deadline: Deadline): void =>
+    updateDeadline.mutate(
+      { ...deadline, completedAt: null },
+      {
+        onSuccess: () =>
+          finishAction(t('deadlines.completion.reopened', { title: deadline.title })),
+      },
+    );
+
+  const finishCompletion = (deadline: Deadline): void =>
+    finishAction(t('deadlines.completion.completed', { title: deadline.title }), () =>
+      reopenDeadline(deadline),
+    );
+
+  const completeDeadline = (deadline: Deadline): void => {
+    const now = new Date();
+    const nextOccurrence = getNextOccurrence(deadline, {
+      completionDate: toCalendarDate(now),
+      isGreenCab,
+      deadlines,
+    });
+    updateDeadline.mutate(
+      { ...deadline, completedAt: now.toISOString() },
+      {
+        onSuccess: () => {
+          void notificationAsync(NotificationFeedbackType.Success);
+          if (nextOccurrence) setOffer({ ...nextOccurrence, completedDeadline: deadline });
+          else finishCompletion(deadline);
+        },
+      },
+    );
+  };
+
+  const addNextOccurrence = (input: DeadlineInput): void =>
+    createDeadline.mutate(input, {
+      onSuccess: () =>
+        finishAction(t('deadlines.added', { title: input.title, date: formatDate(input.dueDate) })),
+    });
+
+  return {
+    toggleCompletion: (deadline) =>
+      deadline.completedAt ? reopenDeadline(deadline) : completeDeadline(deadline),
+    requestDeletion: setDeadlineToDelete,
+    dialogs: (
+      <>
+        {offer && (
+          <ConfirmDialog
+            title={t('deadlines.next.title')}
+            message={t(`deadlines.next.${offer.rule}`, { date: formatDate(offer.input.dueDate) })}
+            confirmLabel={t('deadlines.next.confirm')}
+            cancelLabel={t('deadlines.next.dismiss')}
+            loading={createDeadline.isPending}
+            onConfirm={() => addNextOccurrence(offer.input)}
+            onDismiss={() => finishCompletion(offer.completedDeadline)}
+          />
+        )}
+        {deadlineToDelete && (
+          <ConfirmDialog
+            destructive
+            title={t('deadlines.deletion.title')}
+            message={t('deadlines.deletion.message', { title: deadlineToDelete.title })}
+            confirmLabel={t('common.delete')}
+            loading={deleteDeadline.isPending}
+            onConfirm={() =>
+              deleteDeadline.mutate(deadlineToDelete.id, {
+                onSuccess: () => finishAction(t('deadlines.deletion.deleted')),
+              })
+            }
+            onDismiss={() => setDeadlineToDelete(null)}
+          />
+        )}
+      </>
+    ),
+  };
+}
