@@ -1,0 +1,96 @@
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import shuffle from 'lodash/shuffle';
+
+import { questionBank, questionsById } from '../../content/questionBank';
+import { useServices } from '../../context/ServicesContext';
+import { drawMockQuestions } from '../../domain/exam/mockDraw';
+import {
+  createMockSession,
+  gradeMockSession,
+  isSessionExpired,
+  removeMissingQuestions,
+  type MockSession,
+} from '../../domain/exam/mockSession';
+import { readStatistics } from '../../services/database/attempts';
+import {
+  insertMockSession,
+  readUnfinishedSession,
+  saveMockResult,
+  updateMockSession,
+} from '../../services/database/mockSessions';
+import { useNow } from '../useClock';
+import { examQueryKeys } from './examQueryKeys';
+
+function getResumableSession(session: MockSession | null, now: Date): MockSession | null {
+  if (!session || isSessionExpired(session, now)) return null;
+  return removeMissingQuestions(session, questionsById);
+}
+
+/** The session that can be resumed now, or null. */
+export function useUnfinishedMock(): UseQueryResult<MockSession | null> {
+  const { database } = useServices();
+  const now = useNow();
+  return useQuery({
+    queryKey: examQueryKeys.unfinishedMock,
+    queryFn: () => readUnfinishedSession(database),
+    select: (session) => getResumableSession(session, now),
+  });
+}
+
+/**
+ * The session of the exam screen. Expiry is checked only on mount and on return to the foreground,
+ * so a session never expires while the user is answering it.
+ */
+export function useOpenedMock(): UseQueryResult<MockSession | null> {
+  const { database } = useServices();
+  return useQuery({
+    queryKey: examQueryKeys.openedMock,
+    queryFn: async () => getResumableSession(await readUnfinishedSession(database), new Date()),
+    gcTime: 0,
+    refetchOnMount: 'always',
+    refetchOnWindowFocus: 'always',
+  });
+}
+
+export function useStartMock(): UseMutationResult<void, Error, void> {
+  const { database, generateId } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: async () => {
+      const questions = drawMockQuestions(questionBank, await readStatistics(database), shuffle);
+      await insertMockSession(database, createMockSession(generateId(), questions, new Date()));
+    },
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: examQueryKeys.unfinishedMock }),
+  });
+}
+
+export function useSaveMockProgress(): UseMutationResult<void, Error, MockSession> {
+  const { database } = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (session) => updateMockSession(database, session),
+    onSuccess: () => queryClient.invalidateQueries({ queryKey: examQueryKeys.unfinishedMock }),
+  });
+}
+
+export function useSubmitMock(): UseMutationResult<void, Error, MockSession> {
+  const { database, generateId } = useServices();
+  const queryClient = useQueryClient();
+  const { statistics, unfinishedMock, mockResults } = examQueryKeys;
+  return useMutation({
+    mutationFn: (session) =>
+      saveMockResult(database, gradeMockSession(session, questionsById, new Date()), generateId),
+    onSuccess: () =>
+      Promise.all(
+        [statistics, unfinishedMock, mockResults].map((queryKey) =>
+          queryClient.invalidateQueries({ queryKey }),
+        ),
+      ),
+  });
+}

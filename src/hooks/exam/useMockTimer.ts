@@ -1,0 +1,50 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { MOCK_DURATION_MS, type MockSession } from '../../domain/exam/mockSession';
+import { updateElapsedTime } from '../../services/database/mockSessions';
+import { examQueryKeys } from './examQueryKeys';
+import { useIsScreenActive } from './useIsScreenActive';
+
+const CHECKPOINT_INTERVAL_MS = 5000;
+
+/**
+ * Counts the time of a session on the monotonic clock while the screen is active. It returns a
+ * getter for the elapsed milliseconds and holds no state, so the passing time renders nothing.
+ */
+export function useMockTimer({ id, elapsedMs }: MockSession, onTimeUp: () => void): () => number {
+  const { database } = useServices();
+  const queryClient = useQueryClient();
+  const isActive = useIsScreenActive();
+  const accumulatedMs = useRef(elapsedMs);
+  const resumedAt = useRef<number | null>(null);
+  const handleTimeUp = useEffectEvent(onTimeUp);
+
+  const getElapsedMs = useCallback(() => {
+    const runningMs = resumedAt.current === null ? 0 : performance.now() - resumedAt.current;
+    return Math.min(Math.round(accumulatedMs.current + runningMs), MOCK_DURATION_MS);
+  }, []);
+
+  useEffect(() => {
+    if (!isActive) return;
+    const saveCheckpoint = (): void => {
+      updateElapsedTime(database, id, getElapsedMs())
+        .then(() => queryClient.invalidateQueries({ queryKey: examQueryKeys.unfinishedMock }))
+        // The next checkpoint retries, and saving an answer reports a storage failure.
+        .catch(() => undefined);
+    };
+    resumedAt.current = performance.now();
+    const checkpointInterval = setInterval(saveCheckpoint, CHECKPOINT_INTERVAL_MS);
+    const timeout = setTimeout(() => handleTimeUp(), MOCK_DURATION_MS - accumulatedMs.current);
+    return () => {
+      clearInterval(checkpointInterval);
+      clearTimeout(timeout);
+      accumulatedMs.current = getElapsedMs();
+      resumedAt.current = null;
+      saveCheckpoint();
+    };
+  }, [database, getElapsedMs, id, isActive, queryClient]);
+
+  return getElapsedMs;
+}

@@ -1,0 +1,145 @@
+import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { selectionAsync } from 'expo-haptics';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { StateMessage } from '../../components/StateMessage';
+import type { MockSession } from '../../domain/exam/mockSession';
+import { useMockExam } from '../../hooks/exam/useMockExam';
+import type { ScreenProps } from '../../navigation/routes';
+import { LeaveDialog, SubmitDialog } from './MockDialogs';
+import { MockTimer } from './MockTimer';
+import { PagerFooter } from './PagerFooter';
+import { QuestionGrid } from './QuestionGrid';
+import { QuestionScreen } from './QuestionScreen';
+
+interface MockExamRunnerProps {
+  initialSession: MockSession;
+  navigation: ScreenProps<'MockExam'>['navigation'];
+}
+
+export function MockExamRunner({ initialSession, navigation }: MockExamRunnerProps): ReactElement {
+  const { t } = useTranslation();
+  const exam = useMockExam(initialSession);
+  const [isGridOpen, setIsGridOpen] = useState(false);
+  const [isConfirmingSubmit, setIsConfirmingSubmit] = useState(false);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const { session, question } = exam;
+  const isSubmitted = exam.submissionStatus === 'success';
+  const isSubmitting = exam.submissionStatus === 'pending' || isSubmitted;
+  const isFlagged = session.flaggedIds.includes(question.id);
+  const timer = <MockTimer getElapsedMs={exam.getElapsedMs} />;
+
+  usePreventRemove(!isSubmitted && !exam.isTimeUp, ({ data }) => {
+    if (isGridOpen) setIsGridOpen(false);
+    else setBlockedAction(data.action);
+  });
+  useEffect(() => {
+    if (isSubmitted) navigation.replace('MockResult', { sessionId: session.id });
+  }, [isSubmitted, navigation, session.id]);
+
+  if (exam.isTimeUp) {
+    return (
+      <Screen
+        kind="modal"
+        title={t('exam.mock.title')}
+        footer={
+          <Button label={t('exam.mock.submit')} loading={isSubmitting} onPress={exam.submitExam} />
+        }
+      >
+        <StateMessage
+          icon="timer-outline"
+          tone="warning"
+          title={t('exam.mock.timeUp.title')}
+          message={t('exam.mock.timeUp.message')}
+        />
+      </Screen>
+    );
+  }
+  if (isGridOpen) {
+    return (
+      <Screen
+        title={t('exam.mock.grid.title')}
+        headerAction={timer}
+        footer={
+          <Button
+            label={t('exam.mock.submit')}
+            loading={isSubmitting}
+            onPress={() => setIsConfirmingSubmit(true)}
+          />
+        }
+      >
+        <QuestionGrid
+          session={session}
+          onOpenQuestion={(questionIndex) => {
+            exam.openQuestion(questionIndex);
+            setIsGridOpen(false);
+          }}
+        />
+        {isConfirmingSubmit && (
+          <SubmitDialog
+            session={session}
+            onConfirm={() => {
+              setIsConfirmingSubmit(false);
+              exam.submitExam();
+            }}
+            onDismiss={() => setIsConfirmingSubmit(false)}
+          />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <>
+      <QuestionScreen
+        mode="mock"
+        title={t('exam.mock.title')}
+        question={question}
+        questionIndex={session.currentIndex}
+        questionCount={session.questionIds.length}
+        chosenIndex={session.answers[question.id] ?? null}
+        onChoose={(optionIndex) => {
+          void selectionAsync();
+          exam.chooseOption(optionIndex);
+        }}
+        timer={timer}
+        controls={
+          <>
+            <Button
+              variant="text"
+              icon="grid-outline"
+              label={t('exam.mock.grid.open')}
+              onPress={() => setIsGridOpen(true)}
+            />
+            <Button
+              variant="text"
+              icon={isFlagged ? 'flag' : 'flag-outline'}
+              label={t(isFlagged ? 'exam.mock.flagged' : 'exam.mock.flag')}
+              onPress={exam.toggleFlag}
+            />
+          </>
+        }
+        footer={
+          <PagerFooter
+            index={session.currentIndex}
+            count={session.questionIds.length}
+            onChangeIndex={exam.openQuestion}
+            finalAction={{ label: t('exam.mock.finish'), onPress: () => setIsGridOpen(true) }}
+          />
+        }
+      />
+      {blockedAction && (
+        <LeaveDialog
+          session={session}
+          onConfirm={() => {
+            setBlockedAction(null);
+            navigation.dispatch(blockedAction);
+          }}
+          onDismiss={() => setBlockedAction(null)}
+        />
+      )}
+    </>
+  );
+}
