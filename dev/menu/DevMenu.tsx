@@ -13,6 +13,7 @@ import { useColors } from '../../src/hooks/useColors';
 import { ApiSection, type ApiSectionProps } from './ApiSection';
 import { BillingSection } from './BillingSection';
 import { DevMenuContext } from './DevMenuContext';
+import { ExamSection } from './ExamSection';
 import { MonitoringSection } from './MonitoringSection';
 import { NotificationSection } from './NotificationSection';
 import { ProfileSection } from './ProfileSection';
@@ -61,6 +62,7 @@ export function DevMenu({
                 <BillingSection />
                 <MonitoringSection />
                 <NotificationSection />
+                <ExamSection />
                 <ApiSection {...apiSectionProps} />
               </DevMenuContext>
             </ScrollView>
