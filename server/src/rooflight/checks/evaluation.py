@@ -1,7 +1,7 @@
 """Batch evaluation of checks. A manual check is a batch of one."""
 
 import asyncio
-from collections.abc import Iterator, Mapping, Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import datetime
 from typing import NamedTuple, TypeAlias
@@ -14,7 +14,6 @@ from rooflight.checks.rules.tickets import build_tickets_result
 from rooflight.checks.rules.vehicle import build_dmv_signal, build_vehicle_result, select_vin
 from rooflight.checks.schemas import (
     ApplicationCheckRequest,
-    CheckKind,
     CheckRequest,
     CheckResult,
     CheckSource,
@@ -51,20 +50,17 @@ async def evaluate_checks(
     limits: LookupLimits,
 ) -> list[CheckOutcome]:
     """Return a result or a `SourceError` for each of `requests`, in the same order."""
-    batch = _Batch(public_data, CheckContext(checked_at, source), LookupBudget(limits))
-    drivers, vehicles, tickets, applications = await asyncio.gather(
-        batch.check_drivers([request for request in requests if request.kind == "driver"]),
-        batch.check_vehicles([request for request in requests if request.kind == "vehicle"]),
-        batch.check_tickets([request for request in requests if request.kind == "tickets"]),
-        batch.check_applications(
-            [request for request in requests if request.kind == "application"]
-        ),
-    )
-    outcomes_by_kind: dict[CheckKind, Iterator[CheckOutcome]] = {
-        "driver": iter(drivers),
-        "vehicle": iter(vehicles),
-        "tickets": iter(tickets),
-        "application": iter(applications),
+    batch = _Batch(public_data, requests, CheckContext(checked_at, source), LookupBudget(limits))
+    evaluators = {
+        "driver": batch.check_drivers,
+        "vehicle": batch.check_vehicles,
+        "tickets": batch.check_tickets,
+        "application": batch.check_applications,
+    }
+    kinds = list({request.kind for request in requests})
+    outcome_lists = await asyncio.gather(*(evaluators[kind]() for kind in kinds))
+    outcomes_by_kind = {
+        kind: iter(outcomes) for kind, outcomes in zip(kinds, outcome_lists, strict=True)
     }
     return [next(outcomes_by_kind[request.kind]) for request in requests]
 
@@ -77,12 +73,12 @@ class _ResolvedPlate(NamedTuple):
 @dataclass(frozen=True)
 class _Batch:
     public_data: PublicData
+    requests: Sequence[CheckRequest]
     context: CheckContext
     budget: LookupBudget
 
-    async def check_drivers(self, requests: Sequence[DriverCheckRequest]) -> list[CheckOutcome]:
-        if not requests:
-            return []
+    async def check_drivers(self) -> list[CheckOutcome]:
+        requests = [request for request in self.requests if request.kind == "driver"]
         drivers = await self.public_data.drivers.find_drivers(
             {request.license_number for request in requests}, self.budget
         )
@@ -95,9 +91,8 @@ class _Batch:
 
         return [build_outcome(request) for request in requests]
 
-    async def check_vehicles(self, requests: Sequence[VehicleCheckRequest]) -> list[CheckOutcome]:
-        if not requests:
-            return []
+    async def check_vehicles(self) -> list[CheckOutcome]:
+        requests = [request for request in self.requests if request.kind == "vehicle"]
         pairs = list(zip(requests, await self._find_vehicles(requests), strict=True))
         vins = {
             vin
@@ -117,9 +112,8 @@ class _Batch:
 
         return [build_outcome(request, vehicle) for request, vehicle in pairs]
 
-    async def check_tickets(self, requests: Sequence[TicketsCheckRequest]) -> list[CheckOutcome]:
-        if not requests:
-            return []
+    async def check_tickets(self) -> list[CheckOutcome]:
+        requests = [request for request in self.requests if request.kind == "tickets"]
         medallions = await self.public_data.vehicles.find_vehicles_by_license(
             _get_medallion_numbers(requests), self.budget
         )
@@ -146,11 +140,8 @@ class _Batch:
 
         return [build_outcome(request, resolved) for request, resolved in pairs]
 
-    async def check_applications(
-        self, requests: Sequence[ApplicationCheckRequest]
-    ) -> list[CheckOutcome]:
-        if not requests:
-            return []
+    async def check_applications(self) -> list[CheckOutcome]:
+        requests = [request for request in self.requests if request.kind == "application"]
         numbers = [parse_application_digits(request.application_number) for request in requests]
         applications = await self.public_data.applications.find_applications(
             set(filter(None, numbers)), self.budget
