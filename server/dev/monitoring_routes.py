@@ -1,25 +1,21 @@
 """Development routes that start the daily run and show what it did."""
 
 import asyncio
-from datetime import timedelta
 from typing import Annotated
 from uuid import UUID
 
 from fastapi import APIRouter, Query
-from sqlalchemy import exists, select, true, update
+from sqlalchemy import select
 
+from dev.daily_run import run_daily_job
 from dev.push_sender import list_recorded_pushes
-from rooflight.alerts.models import Push
 from rooflight.errors import ServiceUnavailableError
-from rooflight.monitoring.daily_run import enqueue_due_batches
 from rooflight.monitoring.models import Target
-from rooflight.monitoring.schedule import RunWindow, get_next_run_start
-from rooflight.monitoring.summary import RunSummary, summarize_run
+from rooflight.monitoring.summary import RunSummary
 from rooflight.resources import AppResources
 from rooflight.schemas import Schema
 
-RUN_TIMEOUT = timedelta(minutes=3)
-POLL_INTERVAL_SECONDS = 0.1
+RUN_TIMEOUT_SECONDS = 180
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
 
@@ -36,31 +32,16 @@ class TargetStatus(Schema):
 
 
 @router.post("/daily-run")
-async def run_daily_job(
+async def create_daily_run(
     resources: AppResources, device_id: Annotated[UUID | None, Query(alias="deviceId")] = None
 ) -> RunSummary:
-    """Make one target, or all of them, due now. Answer when the worker has sent their pushes."""
-    now = resources.services.clock.get_current_time()
-    is_selected = (Target.created_at <= now) & (
-        Target.device_id == device_id if device_id else true()
-    )
-    update_targets = update(Target).where(is_selected)
-    is_running = select(
-        exists().where(is_selected, Target.last_attempt_at.is_(None))
-        | exists().where(Push.created_at >= now, Push.next_attempt_at.is_not(None))
-    )
-    async with resources.autocommit_engine.connect() as connection:
-        await connection.execute(update_targets.values(next_attempt_at=now, last_attempt_at=None))
-        await enqueue_due_batches(resources, RunWindow(now, now + RUN_TIMEOUT))
-        try:
-            async with asyncio.timeout(RUN_TIMEOUT.total_seconds()):
-                while await connection.scalar(is_running):  # noqa: ASYNC110
-                    await asyncio.sleep(POLL_INTERVAL_SECONDS)
-        except TimeoutError:
-            raise ServiceUnavailableError(f"No worker finished within {RUN_TIMEOUT}") from None
-        # Cancel the retries of failed targets, which another device's run would otherwise claim.
-        await connection.execute(update_targets.values(next_attempt_at=get_next_run_start(now)))
-    return await summarize_run(resources, now)
+    try:
+        async with asyncio.timeout(RUN_TIMEOUT_SECONDS):
+            return await run_daily_job(resources, device_id)
+    except TimeoutError:
+        raise ServiceUnavailableError(
+            f"No worker finished in {RUN_TIMEOUT_SECONDS} seconds"
+        ) from None
 
 
 @router.get("/devices/{device_id}/pushes")

@@ -23,10 +23,16 @@ def upgrade() -> None:
         sa.Column("apns_environment", sa.Text()),
         sa.Column("push_count", sa.Integer(), nullable=False),
         sa.Column("push_date", sa.Date()),
-        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False, index=True),
-        sa.Column("last_attempt_at", sa.DateTime(timezone=True)),
+        sa.Column("run_start_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_attempt_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("last_outcome", sa.Text()),
         sa.Column("last_run_at", sa.DateTime(timezone=True)),
+    )
+    op.create_index(
+        "ix_targets_next_attempt_at_last_attempt_at",
+        "targets",
+        ["next_attempt_at", "last_attempt_at"],
     )
     op.create_table(
         "snapshots",

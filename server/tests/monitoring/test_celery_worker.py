@@ -9,13 +9,11 @@ from contextlib import ExitStack
 import pytest
 from sqlalchemy import update
 
-from dev.monitoring_routes import RUN_TIMEOUT
 from dev.monitoring_routes import router as monitoring_router
 from dev.source.server import ResponseBarrier
 from rooflight.clock import SystemClock
-from rooflight.monitoring.daily_run import LEASE_DURATION, enqueue_due_batches
+from rooflight.monitoring.daily_run import LEASE_DURATION, dispatch_daily_run
 from rooflight.monitoring.models import Target
-from rooflight.monitoring.schedule import RunWindow
 from rooflight.public_data.soda import datasets
 from rooflight.task_queue import CeleryTaskQueue, create_celery
 from tests.monitoring.live_client import open_authenticated_connection, receive_message
@@ -102,7 +100,6 @@ async def test_batch_of_a_killed_worker_alerts_once_on_the_next_worker(
     first_worker = start_worker()
     subscriber.add_ticket()
     barrier = source.barrier = ResponseBarrier(datasets.TICKETS)
-    window = RunWindow(clock.get_current_time(), clock.get_current_time() + RUN_TIMEOUT)
     daily_run = asyncio.create_task(client.post("/dev/daily-run"))
     await asyncio.wait_for(barrier.reached.wait(), WORKER_START_TIMEOUT_SECONDS)
 
@@ -113,7 +110,7 @@ async def test_batch_of_a_killed_worker_alerts_once_on_the_next_worker(
         await connection.execute(
             update(Target).values(next_attempt_at=Target.next_attempt_at - LEASE_DURATION)
         )
-    await enqueue_due_batches(resources, window)
+    await dispatch_daily_run(resources)
     await daily_run
 
     assert await subscriber.list_alert_kinds() == ["ticketNew"]

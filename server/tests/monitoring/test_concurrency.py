@@ -96,6 +96,18 @@ async def test_two_workers_on_one_batch_alert_once(
     await assert_one_alert_and_one_push(subscriber)
 
 
+async def test_slower_of_two_workers_does_not_schedule_another_attempt(
+    subscriber, run_daily_job, run_due_tasks, pause_after_lookup, source
+):
+    async with pause_after_lookup(run_daily_job()):
+        await run_due_tasks(LEASE_DURATION)
+    source.requests.clear()
+
+    await run_due_tasks(timedelta(minutes=30))
+
+    assert not source.requests
+
+
 async def test_simultaneous_transactions_with_one_result_alert_once(
     subscriber, resources, run_due_tasks
 ):

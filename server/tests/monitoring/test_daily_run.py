@@ -166,6 +166,28 @@ async def test_one_run_starts_at_0530_on_each_day_around_a_daylight_saving_chang
     assert len(await subscriber.list_pushes()) == 3
 
 
+async def test_run_resumes_after_days_of_downtime(subscriber, run_daily_job, clock):
+    subscriber.add_ticket()
+    clock.advance_time(timedelta(days=3))
+
+    await run_daily_job()
+
+    assert await subscriber.list_alert_kinds() == ["ticketNew"]
+
+
+async def test_targets_missed_by_an_overloaded_run_go_first_in_the_next(
+    subscribers, resources, settings, clock
+):
+    settings.daily_batch_size = 1
+
+    for _ in subscribers:
+        clock.current_time = get_next_run_start(clock.current_time)
+        await daily_run.dispatch_daily_run(resources)
+        await daily_run.check_batch(resources)
+
+    assert await count_alerts(subscribers) == [1, 1, 1]
+
+
 async def test_batch_looks_its_plates_up_in_one_request(subscribers, run_daily_job, source):
     source.requests.clear()
 

@@ -1,8 +1,12 @@
+import asyncio
+
 import pytest
 from redis import RedisError
 
 from rooflight.alerts import router
+from rooflight.alerts.live import open_alert_signal_listener
 from tests.monitoring.live_client import (
+    RECEIVE_TIMEOUT_SECONDS,
     build_credential,
     open_authenticated_connection,
     open_connection,
@@ -74,3 +78,13 @@ async def test_failed_publication_does_not_fail_the_daily_run(
     await run_daily_job()
 
     assert len(await subscriber.list_pushes()) == 1
+
+
+async def test_listener_stops_at_any_step_of_its_subscription(redis):
+    async with asyncio.timeout(RECEIVE_TIMEOUT_SECONDS) as timeout:
+        for iteration_count in range(60):
+            async with open_alert_signal_listener(redis):
+                for _ in range(iteration_count):
+                    await asyncio.sleep(0)
+
+            assert not timeout.expired()

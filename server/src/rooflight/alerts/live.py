@@ -30,6 +30,7 @@ class AlertSignalListener:
     """Shares one Redis subscription among the WebSockets of a process."""
 
     def __init__(self, redis: Redis) -> None:
+        self.is_stopping = False
         self._redis = redis
         self._events: dict[UUID, set[asyncio.Event]] = {}
 
@@ -46,8 +47,8 @@ class AlertSignalListener:
             if not device_events:
                 del self._events[device_id]
 
-    async def listen_forever(self) -> None:
-        while True:
+    async def listen_until_stopped(self) -> None:
+        while not self.is_stopping:
             try:
                 await self._read_messages()
             except RedisError as error:
@@ -57,7 +58,7 @@ class AlertSignalListener:
     async def _read_messages(self) -> None:
         async with self._redis.pubsub() as pubsub:
             await pubsub.subscribe(CHANNEL_NAME)
-            while True:
+            while not self.is_stopping:
                 message = await pubsub.get_message(timeout=PING_INTERVAL_SECONDS)
                 if message is None:
                     # A connection that is only read never notices that its peer is gone.
@@ -77,10 +78,12 @@ class AlertSignalListener:
 @asynccontextmanager
 async def open_alert_signal_listener(redis: Redis) -> AsyncIterator[AlertSignalListener]:
     listener = AlertSignalListener(redis)
-    task = asyncio.create_task(listener.listen_forever())
+    task = asyncio.create_task(listener.listen_until_stopped())
     try:
         yield listener
     finally:
+        # redis-py sends through `asyncio.wait_for`, which can lose a cancellation in Python 3.11.
+        listener.is_stopping = True
         task.cancel()
         with suppress(asyncio.CancelledError):
             await task

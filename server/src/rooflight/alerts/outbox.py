@@ -16,7 +16,7 @@ from rooflight.checks.schemas import CheckFlag
 from rooflight.clock import get_new_york_date
 from rooflight.database import is_any_of
 from rooflight.monitoring.models import Snapshot, Target, is_unchecked_since
-from rooflight.monitoring.schedule import get_run_window
+from rooflight.monitoring.schedule import RUN_DURATION, get_run_start
 from rooflight.monitoring.schemas import Language
 
 MAX_PUSHES_PER_DAY = 3
@@ -88,15 +88,15 @@ async def _count_pending_license_checks(
     session: AsyncSession, device_ids: Collection[UUID], now: datetime
 ) -> dict[UUID, int]:
     """Count, per device, the license checks that today's run has yet to complete."""
-    window = get_run_window(get_new_york_date(now))
-    if now >= window.end:
+    run_start = get_run_start(get_new_york_date(now))
+    if now >= run_start + RUN_DURATION:
         return {}
     rows = await session.execute(
         select(Snapshot.device_id, func.count())
         .where(
             is_any_of(Snapshot.device_id, device_ids),
             Snapshot.kind.in_(LICENSE_CHECK_KINDS),
-            is_unchecked_since(window.start),
+            is_unchecked_since(run_start),
         )
         .group_by(Snapshot.device_id)
     )

@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import ColumnElement, ForeignKey, Index, SQLColumnExpression, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rooflight.database import Base
@@ -18,6 +18,7 @@ class Target(Base):
     """A monitored device. Its row lock serializes the writes of its snapshots and alerts."""
 
     __tablename__ = "targets"
+    __table_args__ = (Index(None, "next_attempt_at", "last_attempt_at"),)
 
     device_id: Mapped[UUID] = mapped_column(
         ForeignKey("devices.id", ondelete="CASCADE"), primary_key=True
@@ -30,9 +31,12 @@ class Target(Base):
     # The number of pushes added to the outbox on `push_date`, a New York date.
     push_count: Mapped[int] = mapped_column(default=0)
     push_date: Mapped[date | None]
-    # The next daily run, the next retry, or the end of a worker's lease.
-    next_attempt_at: Mapped[datetime] = mapped_column(index=True)
-    last_attempt_at: Mapped[datetime | None]
+    # The start of the daily run that the target has yet to complete.
+    run_start_at: Mapped[datetime]
+    # `run_start_at`, the time of the next retry, or the end of a worker's lease.
+    next_attempt_at: Mapped[datetime]
+    # `created_at` until the first daily run.
+    last_attempt_at: Mapped[datetime]
     last_outcome: Mapped[str | None]
     # The last attempt with the outcome `checked`.
     last_run_at: Mapped[datetime | None]
@@ -65,6 +69,6 @@ class Snapshot(Base):
     detection_state_json: Mapped[str | None] = mapped_column(deferred=True)
 
 
-def is_unchecked_since(start: datetime) -> ColumnElement[bool]:
+def is_unchecked_since(start: datetime | SQLColumnExpression[datetime]) -> ColumnElement[bool]:
     """SQL condition: the snapshot has no result from `start` or later."""
     return Snapshot.checked_at.is_(None) | (Snapshot.checked_at < start)

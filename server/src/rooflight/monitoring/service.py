@@ -45,6 +45,7 @@ async def _upsert_target(
     session: AsyncSession, device_id: UUID, target: TargetUpdate, now: datetime
 ) -> None:
     """Also takes the target's row lock."""
+    run_start = get_next_run_start(now)
     values = {
         "language": target.language,
         "push_token": target.push.token if target.push else None,
@@ -57,7 +58,9 @@ async def _upsert_target(
             .values(
                 device_id=device_id,
                 created_at=now,
-                next_attempt_at=get_next_run_start(now),
+                run_start_at=run_start,
+                next_attempt_at=run_start,
+                last_attempt_at=now,
                 **values,
             )
             .on_conflict_do_update(index_elements=[Target.device_id], set_=values)

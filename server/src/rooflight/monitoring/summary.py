@@ -8,7 +8,7 @@ from sqlalchemy import Label, func, select
 from rooflight.alerts.models import Push
 from rooflight.clock import get_new_york_date
 from rooflight.monitoring.models import RunOutcome, Target
-from rooflight.monitoring.schedule import get_run_window
+from rooflight.monitoring.schedule import get_run_start
 from rooflight.resources import Resources
 from rooflight.schemas import Schema
 
@@ -26,7 +26,7 @@ class RunSummary(Schema):
 
 async def summarize_run(resources: Resources, start: datetime) -> RunSummary:
     """Count targets by their last outcome since `start`, and the pushes created since then."""
-    was_attempted = func.coalesce(Target.last_attempt_at >= start, False)
+    was_attempted = Target.last_attempt_at >= start
     push_count = select(func.count()).where(Push.created_at >= start)
 
     def count_outcome(outcome: RunOutcome) -> Label[int]:
@@ -37,9 +37,7 @@ async def summarize_run(resources: Resources, start: datetime) -> RunSummary:
         counts = await connection.execute(
             select(
                 *map(count_outcome, RunOutcome),
-                func.count()
-                .filter(~was_attempted, Target.created_at < start)
-                .label("unattempted_count"),
+                func.count().filter(~was_attempted).label("unattempted_count"),
                 push_count.where(Push.sent_at.is_not(None)).label("pushed_count"),
                 push_count.where(Push.next_attempt_at.is_not(None)).label("pending_push_count"),
             )
@@ -49,5 +47,5 @@ async def summarize_run(resources: Resources, start: datetime) -> RunSummary:
 
 async def log_run_summary(resources: Resources) -> None:
     today = get_new_york_date(resources.services.clock.get_current_time())
-    summary = await summarize_run(resources, get_run_window(today).start)
+    summary = await summarize_run(resources, get_run_start(today))
     logger.info("daily_run.summary", run_date=today.isoformat(), **dict(summary))
