@@ -1,6 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 
-import { hasErrorCode } from '../../domain/apiError';
+import { ApiError, hasErrorCode } from '../../domain/apiError';
 import { Emitter } from '../emitter';
 import type { SecureStorage } from '../storage/storage';
 import { readStoredValue, writeStoredValue, type StoredValue } from '../storage/storedValue';
@@ -38,10 +38,16 @@ export function createNetworkTransport(baseUrl: string): ApiTransport {
   };
 }
 
+function createSuspensionError(): ApiError {
+  return new ApiError('unreachable', 'Requests are suspended by a data deletion.');
+}
+
 /** Sends authenticated requests. A failed request rejects with an `ApiError`. */
 export class ApiClient {
   private readonly registrations = new Emitter();
+  private readonly activeRequests = new Set<AbortController>();
   private pendingCredential: Promise<DeviceCredential> | null = null;
+  private isSuspended = false;
 
   /** Reports each new device id. The server holds no purchases or target for it yet. */
   readonly onRegister = this.registrations.subscribe;
@@ -76,7 +82,12 @@ export class ApiClient {
         ? { 'X-Device-Id': credential.deviceId, Authorization: `Bearer ${credential.deviceSecret}` }
         : {},
     });
-    return unwrapResponse(call(client)).finally(() => clearTimeout(timeout));
+    this.activeRequests.add(controller);
+    return unwrapResponse(call(client)).finally(() => {
+      clearTimeout(timeout);
+      // A response that was complete before `suspendRequests` aborted it is discarded too.
+      if (!this.activeRequests.delete(controller)) throw createSuspensionError();
+    });
   }
 
   /**
@@ -90,8 +101,26 @@ export class ApiClient {
           ? credential
           : this.registerDevice(),
       )
-      .finally(() => (this.pendingCredential = null));
+      .finally(() => {
+        this.pendingCredential = null;
+        if (this.isSuspended) throw createSuspensionError();
+      });
     return this.pendingCredential;
+  }
+
+  /**
+   * Rejects every request in flight, and each `sendRequest` and `getCredential` until
+   * `resumeRequests`. Once it resolves, this client no longer writes the stored credential.
+   */
+  async suspendRequests(): Promise<void> {
+    this.isSuspended = true;
+    this.activeRequests.forEach((controller) => controller.abort());
+    this.activeRequests.clear();
+    await this.pendingCredential?.catch(() => undefined);
+  }
+
+  resumeRequests(): void {
+    this.isSuspended = false;
   }
 
   openSocket(path: string): Socket {
@@ -99,6 +128,7 @@ export class ApiClient {
   }
 
   private async registerDevice(): Promise<DeviceCredential> {
+    if (this.isSuspended) throw createSuspensionError();
     const deviceId = this.generateId();
     const { deviceSecret } = await this.sendRequestAs(null, (client) =>
       client.POST('/devices', { body: { deviceId } }),

@@ -17,6 +17,7 @@ export type SqlExecutor = Pick<SqliteConnection, 'runAsync' | 'getAllAsync'>;
 export class Database implements SqlExecutor {
   private connection: SqliteConnection | null = null;
   private lastOperation: Promise<unknown> = Promise.resolve();
+  private areWritesSuspended = false;
 
   constructor(
     private readonly openConnection: () => Promise<SqliteConnection>,
@@ -24,7 +25,7 @@ export class Database implements SqlExecutor {
   ) {}
 
   runAsync(sql: string, parameters: SqlValue[]): Promise<{ changes: number }> {
-    return this.enqueueOperation((connection) => connection.runAsync(sql, parameters));
+    return this.enqueueWrite((connection) => connection.runAsync(sql, parameters));
   }
 
   getAllAsync<Row>(sql: string, parameters: SqlValue[]): Promise<Row[]> {
@@ -33,9 +34,18 @@ export class Database implements SqlExecutor {
 
   /** `task` must use only `transaction`: a call on this object would wait for `task` forever. */
   runTransaction(task: (transaction: SqlExecutor) => Promise<void>): Promise<void> {
-    return this.enqueueOperation((connection) =>
+    return this.enqueueWrite((connection) =>
       connection.withTransactionAsync(() => task(connection)),
     );
+  }
+
+  /** Rejects each later `runAsync` and `runTransaction` until `resumeWrites`. */
+  suspendWrites(): void {
+    this.areWritesSuspended = true;
+  }
+
+  resumeWrites(): void {
+    this.areWritesSuspended = false;
   }
 
   /** Empties every table, then rewrites the file so that no deleted row remains in a free page. */
@@ -51,6 +61,14 @@ export class Database implements SqlExecutor {
       );
       await connection.execAsync('VACUUM');
     });
+  }
+
+  private enqueueWrite<Result>(
+    operation: (connection: SqliteConnection) => Promise<Result>,
+  ): Promise<Result> {
+    return this.areWritesSuspended
+      ? Promise.reject(new Error('Writes are suspended by a data deletion.'))
+      : this.enqueueOperation(operation);
   }
 
   private enqueueOperation<Result>(
