@@ -61,3 +61,8 @@ export function listCheckRequests(
     .filter((request) => request !== null)
     .map((request) => addLastListing(request, savedResults));
 }
+
+/** Returns the query keys of every check that `identifiers` allows, in any mode. */
+export function listQueryKeys(identifiers: Identifiers): string[] {
+  return listCheckRequests({ ...identifiers, mode: 'both' }).map(getQueryKey);
+}

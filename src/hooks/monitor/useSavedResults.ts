@@ -2,7 +2,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import { useCallback } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { getQueryKey, listCheckRequests } from '../../domain/monitor/checkRequests';
+import { listQueryKeys } from '../../domain/monitor/checkRequests';
 import type { CheckResult, SavedResults, TicketsResult } from '../../domain/monitor/checks';
 import {
   mergeTicketHistory,
@@ -21,7 +21,7 @@ const ROOT_QUERY_KEY = 'checkResults';
 /** Reads the saved results for the profile's current identifiers, whatever its mode. */
 export function useSavedResults(): UseQueryResult<SavedResults> {
   const { database } = useServices();
-  const queryKeys = listCheckRequests({ ...useProfile(), mode: 'both' }).map(getQueryKey);
+  const queryKeys = listQueryKeys(useProfile());
   return useQuery({
     queryKey: [ROOT_QUERY_KEY, 'latest', queryKeys],
     queryFn: () => readCheckResults(database, queryKeys),

@@ -13,8 +13,6 @@ export const application = {
     pendingInterview: 'TLC’s data shows that a fitness interview comes next.',
     underReview: 'TLC’s data shows that it is reviewing your application.',
     approved: 'TLC’s data shows that your license was issued.',
-    denied: 'Ask TLC what you can do next.',
-    unknown: 'Ask TLC where your application stands.',
   },
   progress: '{{completeCount}} of {{totalCount}} steps done',
   daysLeft_one: '{{count}} day left',
@@ -44,4 +42,7 @@ export const application = {
     message: 'Driver mode checks your new license, your vehicle and its tickets.',
     action: 'Switch to driver mode',
   },
+  periodLeft_one: '{{count}} of your application’s 90 days is left.',
+  periodLeft_other: '{{count}} of your application’s 90 days are left.',
+  periodEnded: 'Your application has reached day 90. Contact TLC to ask where it stands.',
 } as const;

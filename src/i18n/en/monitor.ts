@@ -45,7 +45,6 @@ export const monitor = {
     medallion: 'Medallion {{number}}',
     application: 'Application {{number}}',
   },
-  plateLabel: 'Plate {{plate}}',
   status: { clear: 'No issue found', unchecked: 'Not checked yet' },
   time: {
     today: 'today, {{time}}',
@@ -75,6 +74,7 @@ export const monitor = {
     unconfirmed: 'Not confirmed',
     stale: 'Time to check again',
     clear: 'Your license and vehicle are on TLC’s active lists, and no open tickets were found.',
+    candidateCaption: 'Your TLC application',
   },
   summary: {
     listed: 'On the active list',
@@ -83,7 +83,7 @@ export const monitor = {
     expiresToday: 'expires today',
     expiresSoon_one: 'expires tomorrow',
     expiresSoon_other: 'expires in {{count}} days',
-    verify: 'Verify with TLC before you drive.',
+    vehicle: '{{modelYear}} {{name}}',
   },
   locked: {
     title: 'With Rooflight Pro',
@@ -98,7 +98,6 @@ export const monitor = {
   },
   sections: {
     record: 'TLC public record',
-    search: 'What was looked up',
     permit: 'Green cab permit',
     dmv: 'DMV registration',
     limits: 'What public data cannot show',
@@ -123,7 +122,7 @@ export const monitor = {
     make: 'Make',
     dmvDataDate: 'DMV data as of',
   },
-  values: { yes: 'Yes', onRecord: 'On record' },
+  values: { yes: 'Yes' },
   vehicleClasses: {
     blackCar: 'Black car',
     livery: 'Livery car',
@@ -161,7 +160,6 @@ export const monitor = {
   },
   channels: {
     tlcPhone: 'Call TLC',
-    tlcEmail: 'Email TLC Licensing',
     tlcPortal: 'TLC UP portal',
     newDrivers: 'Steps for new drivers',
     drugTestPhone: 'Book the drug test',

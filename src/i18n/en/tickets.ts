@@ -10,7 +10,7 @@ export const tickets = {
   amountDue: '{{amount}} due',
   amountDueAtLeast: 'at least {{amount}} due',
   inJudgment: '{{amount}} in judgment',
-  noneOpen: 'No open tickets found for {{plate}}',
+  noneOpen: 'No open tickets found for {{plate}} ({{state}})',
   publicationDelay: 'A new ticket can take a week or two to appear.',
   overview: {
     balance: 'City records show {{amount}} in unpaid tickets.',
@@ -53,7 +53,7 @@ export const tickets = {
     judgment:
       'Estimate: {{amount}} can go to judgment from {{date}}. It then gains interest and counts toward booting.',
   },
-  pay: 'Pay',
+  pay: 'Pay on nyc.gov',
   dispute: 'Dispute',
   detail: {
     title: 'Ticket',
@@ -61,11 +61,8 @@ export const tickets = {
     amounts: 'Amounts',
     lastAmountDue: 'Last known amount due',
     copyHint:
-      'Pay and Dispute copy the summons number, so that you can paste it on the city’s site.',
-    missing: {
-      title: 'Ticket not found',
-      message: 'It is not among the saved tickets for your current plate.',
-    },
+      'Opening the city’s site from here copies the summons number, so that you can paste it there.',
+    noAmount: 'Not published',
   },
   fields: {
     summonsNumber: 'Summons number',

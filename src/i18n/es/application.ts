@@ -16,8 +16,6 @@ export const application: Translation<typeof english> = {
     pendingInterview: 'Los datos de la TLC indican que sigue una entrevista de aptitud.',
     underReview: 'Los datos indican que la TLC está revisando su solicitud.',
     approved: 'Los datos de la TLC indican que su licencia fue emitida.',
-    denied: 'Pregunte a la TLC qué puede hacer.',
-    unknown: 'Pregunte a la TLC cómo va su solicitud.',
   },
   progress: '{{completeCount}} de {{totalCount}} pasos listos',
   daysLeft_one: 'Queda {{count}} día',
@@ -47,4 +45,7 @@ export const application: Translation<typeof english> = {
     message: 'El modo de conductor consulta su nueva licencia, su vehículo y sus multas.',
     action: 'Usar modo de conductor',
   },
+  periodLeft_one: 'Queda {{count}} de los 90 días de su solicitud.',
+  periodLeft_other: 'Quedan {{count}} de los 90 días de su solicitud.',
+  periodEnded: 'Su solicitud ya llegó al día 90. Comuníquese con la TLC para saber cómo va.',
 };

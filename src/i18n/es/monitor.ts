@@ -47,8 +47,7 @@ export const monitor: Translation<typeof english> = {
     medallion: 'Medallón {{number}}',
     application: 'Solicitud {{number}}',
   },
-  plateLabel: 'Placa {{plate}}',
-  status: { clear: 'Sin problemas a la vista', unchecked: 'Aún sin consultar' },
+  status: { clear: 'No se ven problemas', unchecked: 'Aún sin consultar' },
   time: {
     today: 'hoy, {{time}}',
     yesterday: 'ayer, {{time}}',
@@ -57,7 +56,7 @@ export const monitor: Translation<typeof english> = {
     sourceUpdated: 'Datos del {{date}}',
   },
   overview: {
-    caption: 'Sus registros públicos',
+    caption: 'Sus registros',
     issues_one: '{{count}} posible problema',
     issues_other: '{{count}} posibles problemas',
     setup: {
@@ -79,6 +78,7 @@ export const monitor: Translation<typeof english> = {
     stale: 'Consulte de nuevo',
     clear:
       'Su licencia y su vehículo están en las listas activas de la TLC, y no se encontraron multas pendientes.',
+    candidateCaption: 'Su solicitud de la TLC',
   },
   summary: {
     listed: 'En la lista activa',
@@ -87,7 +87,7 @@ export const monitor: Translation<typeof english> = {
     expiresToday: 'vence hoy',
     expiresSoon_one: 'vence mañana',
     expiresSoon_other: 'vence en {{count}} días',
-    verify: 'Verifique con la TLC antes de manejar.',
+    vehicle: '{{name}} {{modelYear}}',
   },
   locked: {
     title: 'Con Rooflight Pro',
@@ -102,7 +102,6 @@ export const monitor: Translation<typeof english> = {
   },
   sections: {
     record: 'Registro público de la TLC',
-    search: 'Lo que se buscó',
     permit: 'Permiso de taxi verde',
     dmv: 'Registro del DMV',
     limits: 'Lo que los datos públicos no muestran',
@@ -127,7 +126,7 @@ export const monitor: Translation<typeof english> = {
     make: 'Marca',
     dmvDataDate: 'Fecha de los datos',
   },
-  values: { yes: 'Sí', onRecord: 'Registrado' },
+  values: { yes: 'Sí' },
   vehicleClasses: {
     blackCar: 'Black car',
     livery: 'Vehículo livery',
@@ -167,7 +166,6 @@ export const monitor: Translation<typeof english> = {
   },
   channels: {
     tlcPhone: 'Llamar a la TLC',
-    tlcEmail: 'Escribir a la TLC',
     tlcPortal: 'Portal TLC UP',
     newDrivers: 'Pasos para nuevos conductores',
     drugTestPhone: 'Pedir cita para la prueba de drogas',

@@ -5,14 +5,14 @@ import { violations } from './violations';
 export const tickets: Translation<typeof english> = {
   violations,
   untranslatedViolation: 'Otra infracción ({{text}})',
-  totalDue: 'Total por pagar',
-  totalAtLeast: 'Total mínimo por pagar',
+  totalDue: 'Saldo total',
+  totalAtLeast: 'Saldo mínimo',
   openCount_one: '{{count}} multa pendiente',
   openCount_other: '{{count}} multas pendientes',
   amountDue: '{{amount}} por pagar',
   amountDueAtLeast: 'al menos {{amount}} por pagar',
   inJudgment: '{{amount}} con fallo judicial',
-  noneOpen: 'No se encontraron multas pendientes para {{plate}}',
+  noneOpen: 'No se encontraron multas pendientes para {{plate}} ({{state}})',
   publicationDelay: 'Una multa nueva puede tardar una o dos semanas en aparecer.',
   overview: {
     balance: 'La ciudad muestra {{amount}} en multas sin pagar.',
@@ -66,11 +66,8 @@ export const tickets: Translation<typeof english> = {
     amounts: 'Montos',
     lastAmountDue: 'Último saldo conocido',
     copyHint:
-      'Pagar y Disputar copian el número de citación para que lo pegue en el sitio de la ciudad.',
-    missing: {
-      title: 'No se encontró la multa',
-      message: 'No está entre las multas guardadas de su placa actual.',
-    },
+      'Al abrir el sitio de la ciudad desde aquí se copia el número de citación, para que lo pegue allí.',
+    noAmount: 'No publicado',
   },
   fields: {
     summonsNumber: 'Número de citación',
@@ -87,7 +84,7 @@ export const tickets: Translation<typeof english> = {
     interestCents: 'Intereses',
     reductionCents: 'Reducción',
     paymentCents: 'Pagos',
-    amountDueCents: 'Saldo por pagar',
+    amountDueCents: 'Saldo',
   },
   agencies: {
     trafficEnforcement: 'Agentes de tránsito',

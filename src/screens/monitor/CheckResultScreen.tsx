@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
+import type { ScreenProps } from '../../navigation/routes';
+import { CheckScreen } from './CheckScreen';
+import { useScreenCheck } from './useScreenCheck';
 
-export function CheckResultScreen(): ReactElement {
-  return (
-    <Screen title="CheckResult" kind="stack">
-      <Skeleton />
-    </Screen>
-  );
+export function CheckResultScreen({ route }: ScreenProps<'CheckResult'>): ReactElement {
+  const screenCheck = useScreenCheck(route.params.kind);
+  return <CheckScreen {...screenCheck} />;
 }

@@ -1,12 +1,58 @@
 import type { ReactElement } from 'react';
 
+import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
-import { Skeleton } from '../../components/Skeleton';
+import { checkKindsByMode } from '../../domain/monitor/checkRequests';
+import { useEntitlements } from '../../hooks/billing/useEntitlements';
+import { useCheckAnnouncement } from '../../hooks/monitor/useCheckAnnouncement';
+import { useCheckRunner } from '../../hooks/monitor/useCheckRunner';
+import { useCheckStates } from '../../hooks/monitor/useCheckStates';
+import { useCheckWording } from '../../hooks/monitor/useCheckWording';
+import { useProfile } from '../../hooks/useProfile';
+import { OfflineBanner } from './CheckBanners';
+import { CheckCard, EmptyCheckCard } from './CheckCard';
+import { DriverModeOffer } from './DriverModeOffer';
+import { Footnote } from './Footnote';
+import { LockedProCard } from './LockedProCard';
+import { OverviewCard } from './OverviewCard';
+import { describeOutcome } from './text/resultText';
 
 export function MonitorScreen(): ReactElement {
+  const wording = useCheckWording();
+  const { mode } = useProfile();
+  const { monitorPro } = useEntitlements();
+  const { checkStates, savedResultsQuery } = useCheckStates();
+  const checks = checkKindsByMode[mode].map((kind) => checkStates[kind]);
+  const runner = useCheckRunner(checks);
+  useCheckAnnouncement(
+    runner.buttonProps.loading,
+    checks.map((check) => describeOutcome(wording, check)).join('\n'),
+  );
+
   return (
-    <Screen title="Monitor" kind="tab">
-      <Skeleton />
+    <Screen
+      kind="tab"
+      title={wording.t('common.tabs.Monitor')}
+      refresh={runner.refresh}
+    >
+      {savedResultsQuery.data ? (
+        <>
+          <OfflineBanner hasResults={checks.some(({ result }) => result)} />
+          <OverviewCard checks={checks} runner={runner} />
+          <DriverModeOffer result={checkStates.application.result} />
+          {checks.map((check) =>
+            check.request ? (
+              <CheckCard key={check.kind} check={check} request={check.request} />
+            ) : (
+              <EmptyCheckCard key={check.kind} kind={check.kind} />
+            ),
+          )}
+          <Footnote>{wording.t('monitor.disclaimers.tlc')}</Footnote>
+          {!monitorPro && <LockedProCard />}
+        </>
+      ) : (
+        <QueryFallback queries={[savedResultsQuery]} />
+      )}
     </Screen>
   );
 }

@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+
+import { Text } from '../../components/Text';
+
+export function Footnote({ children }: { children: string }): ReactElement {
+  return (
+    <Text variant="caption" color="onSurfaceVariant" align="center">
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HeroCard } from '../../components/Card';
+import { Column } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import type { TicketsResult } from '../../domain/monitor/checks';
+import { formatMoney } from '../../i18n/formatters';
+import { HeroAmount, HeroCaption, HeroDates, HeroTopRow } from './HeroParts';
+import { joinPhrases } from './text/joinPhrases';
+
+export function TicketsHero({ result }: { result: TicketsResult }): ReactElement {
+  const { t } = useTranslation();
+  const { medallionNumber, judgmentDueCents } = result;
+  return (
+    <HeroCard>
+      <Column>
+        <HeroTopRow plate={joinPhrases(result.plate, result.state)}>
+          <HeroCaption>
+            {t(result.isTotalIncomplete ? 'tickets.totalAtLeast' : 'tickets.totalDue')}
+          </HeroCaption>
+        </HeroTopRow>
+        <HeroAmount>{formatMoney(result.totalDueCents)}</HeroAmount>
+        <Text color="onHero">
+          {joinPhrases(
+            t('tickets.openCount', { count: result.openTicketCount }),
+            judgmentDueCents > 0 &&
+              t('tickets.inJudgment', { amount: formatMoney(judgmentDueCents) }),
+            medallionNumber && t('monitor.identifiers.medallion', { number: medallionNumber }),
+          )}
+        </Text>
+      </Column>
+      <HeroDates result={result} />
+    </HeroCard>
+  );
+}

@@ -1,0 +1,43 @@
+import type { IconName } from '../../components/Icon';
+import type { CheckKind } from '../../domain/monitor/checks';
+
+const FINANCE_URL = 'https://www.nyc.gov/site/finance/vehicles';
+
+interface Channel {
+  icon: IconName;
+  url: string;
+  displayAddress: string;
+}
+
+function buildPhoneChannel(phoneNumber: string): Channel {
+  return { icon: 'call-outline', url: `tel:+1-${phoneNumber}`, displayAddress: phoneNumber };
+}
+
+function buildWebChannel(url: string, displayAddress = 'nyc.gov'): Channel {
+  return { icon: 'globe-outline', url, displayAddress };
+}
+
+export const officialChannels = {
+  tlcPhone: buildPhoneChannel('718-391-5501'),
+  tlcPortal: buildWebChannel('https://www.nyc.gov/tlcup', 'nyc.gov/tlcup'),
+  newDrivers: buildWebChannel(
+    'https://www.nyc.gov/site/tlc/drivers/get-a-tlc-drivers-license.page',
+  ),
+  drugTestPhone: buildPhoneChannel('800-923-2624'),
+  dmvPhone: buildPhoneChannel('518-486-9786'),
+  dmvSite: buildWebChannel('https://dmv.ny.gov', 'dmv.ny.gov'),
+  judgment: buildWebChannel(`${FINANCE_URL}/services-tickets-in-judgment.page`),
+  cityPay: buildWebChannel('https://a836-citypay.nyc.gov/citypay/Parking'),
+  dispute: buildWebChannel(`${FINANCE_URL}/dispute-a-ticket.page`),
+  cityPhone: buildPhoneChannel('212-639-9675'),
+};
+
+export type ChannelName = keyof typeof officialChannels;
+
+export const channelNamesByKind: Record<CheckKind, ChannelName[]> = {
+  driver: ['tlcPhone', 'tlcPortal'],
+  vehicle: ['tlcPhone', 'tlcPortal', 'dmvPhone', 'dmvSite'],
+  // The city advises a driver at risk of booting to read its judgment page before paying online.
+  tickets: ['judgment', 'cityPay', 'dispute', 'cityPhone'],
+  application: ['tlcPortal', 'tlcPhone', 'drugTestPhone', 'newDrivers'],
+};
