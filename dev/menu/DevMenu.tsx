@@ -58,7 +58,7 @@ export function DevMenu({
             >
               <DevMenuContext value={{ closeMenu, restartApp }}>
                 <ProfileSection />
-                <SourceSection />
+                <SourceSection usesMemoryApi={apiSectionProps.usesMemoryApi} />
                 <BillingSection />
                 <MonitoringSection />
                 <NotificationSection />

@@ -6,9 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { darkColors, type Colors } from '../constants/theme';
 import { ProfileContext } from '../context/ProfileContext';
 import { useEntitlementsQuery } from '../hooks/billing/useEntitlements';
+import { useDeletionRequestQuery, useServiceResumption } from '../hooks/settings/useDataDeletion';
 import { usePendingDeletionSync } from '../hooks/settings/usePendingDeletionSync';
 import { useColors } from '../hooks/useColors';
 import { useProfileQuery } from '../hooks/useProfile';
+import { DataDeletionScreen } from '../screens/settings/DataDeletionScreen';
 import { MainNavigator } from './MainNavigator';
 import { OnboardingNavigator } from './OnboardingNavigator';
 
@@ -33,18 +35,25 @@ export function RootNavigator(): ReactElement | null {
   const colors = useColors();
   const profileQuery = useProfileQuery();
   const entitlementsQuery = useEntitlementsQuery();
+  const deletionRequestQuery = useDeletionRequestQuery();
   const profile = profileQuery.data;
   const language = profile?.language;
   usePendingDeletionSync();
+  useServiceResumption(profile?.id);
   useLayoutEffect(() => {
     if (language && language !== i18n.language) void i18n.changeLanguage(language);
   }, [i18n, language]);
 
   if (profileQuery.isLoadingError) throw profileQuery.error;
-  if (profile === undefined || !entitlementsQuery.isFetched) return null;
+  if (deletionRequestQuery.isLoadingError) throw deletionRequestQuery.error;
+  if (profileQuery.isPending || deletionRequestQuery.isPending || !entitlementsQuery.isFetched) {
+    return null;
+  }
   return (
     <NavigationContainer theme={createNavigationTheme(colors)} onReady={hideSplashScreen}>
-      {profile ? (
+      {deletionRequestQuery.data ? (
+        <DataDeletionScreen />
+      ) : profile ? (
         <ProfileContext value={profile}>
           <MainNavigator />
         </ProfileContext>
