@@ -1,12 +1,24 @@
+import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DatePickerModal, en, es, registerTranslation } from 'react-native-paper-dates';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { ThemeProvider, useTheme } from 'react-native-paper';
+import { Calendar, en, es, registerTranslation } from 'react-native-paper-dates';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { COMPACT_MAX_FONT_SCALE, radii, spacing, typography } from '../constants/theme';
 import { parseCalendarDate, toCalendarDate, type CalendarDate } from '../domain/calendarDate';
+import { useColors } from '../hooks/useColors';
 import { useLanguage } from '../hooks/useFormatters';
+import { IconButton } from './IconButton';
+import { Row } from './Layout';
+import { Text } from './Text';
 
 registerTranslation('en', en);
 registerTranslation('es', es);
+
+/** The calendar fills its parent. This height fits its header and six weeks. */
+const CALENDAR_HEIGHT = 432;
 
 interface DatePickerProps {
   title: string;
@@ -16,7 +28,7 @@ interface DatePickerProps {
   onClose: () => void;
 }
 
-/** A full-screen calendar, shown while it is mounted. */
+/** A calendar in a bottom sheet, shown while it is mounted. A tap on a day selects it and closes. */
 export function DatePicker({
   title,
   value,
@@ -25,22 +37,68 @@ export function DatePicker({
   onClose,
 }: DatePickerProps): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  // The library dims the month name, which then fails contrast, and sets the days in small type.
+  const calendarTheme = useTheme({
+    colors: { onSurfaceVariant: colors.onSurface },
+    fonts: { bodySmall: typography.body, titleSmall: typography.cardTitle },
+  });
+
   return (
-    <DatePickerModal
-      visible
-      mode="single"
-      locale={useLanguage()}
-      label={title}
-      saveLabel={t('common.done')}
-      // A typed date would be day-first in Spanish and month-first on the user's documents.
-      allowEditing={false}
-      date={value ? parseCalendarDate(value) : undefined}
-      validRange={minimumDate ? { startDate: parseCalendarDate(minimumDate) } : undefined}
-      onDismiss={onClose}
-      onConfirm={({ date }) => {
-        if (date) onSelect(toCalendarDate(date));
-        onClose();
-      }}
-    />
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.fill, { backgroundColor: colors.backdrop }]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
+        <View
+          style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+        >
+          <Row justify="space-between" style={styles.header}>
+            <Text
+              role="heading"
+              variant="screenTitle"
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            >
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              color="onSurface"
+              accessibilityLabel={t('common.close')}
+              onPress={onClose}
+            />
+          </Row>
+          <View style={styles.calendar}>
+            <ThemeProvider theme={calendarTheme}>
+              <Calendar
+                mode="single"
+                locale={language}
+                date={value ? parseCalendarDate(value) : undefined}
+                validRange={minimumDate ? { startDate: parseCalendarDate(minimumDate) } : undefined}
+                onChange={({ date }) => {
+                  void selectionAsync();
+                  if (date) onSelect(toCalendarDate(date));
+                  onClose();
+                }}
+              />
+            </ThemeProvider>
+          </View>
+        </View>
+      </View>
+    </Modal>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
+  header: { paddingTop: spacing.md, paddingLeft: spacing.screen, paddingRight: spacing.xs },
+  calendar: { height: CALENDAR_HEIGHT },
+});
