@@ -7,8 +7,22 @@ import {
   type MD3Theme,
 } from 'react-native-paper';
 
+import { Icon, type IconName } from '../components/Icon';
 import { darkColors, fontFamilies, lightColors, type Colors } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
+
+/** Ionicons in place of the Material icons that the calendar requests. */
+const paperIcons: Record<string, IconName> = {
+  'chevron-left': 'chevron-back',
+  'chevron-right': 'chevron-forward',
+  'menu-down': 'chevron-down',
+  'menu-up': 'chevron-up',
+};
+
+const paperSettings = {
+  icon: ({ name }: { name: string }) =>
+    paperIcons[name] && <Icon name={paperIcons[name]} size={22} />,
+};
 
 function createPaperTheme(colors: Colors): MD3Theme {
   const isDark = colors === darkColors;
@@ -53,5 +67,9 @@ function createPaperTheme(colors: Colors): MD3Theme {
 export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const colors = useColors();
   const theme = useMemo(() => createPaperTheme(colors), [colors]);
-  return <PaperProvider theme={theme}>{children}</PaperProvider>;
+  return (
+    <PaperProvider theme={theme} settings={paperSettings}>
+      {children}
+    </PaperProvider>
+  );
 }
