@@ -68,15 +68,6 @@ function ExamHomeContent({ state }: { state: StudyState }): ReactElement {
       <ExamHero state={state} accuracy={sumScores(topics)} />
       <ExamShortcuts topics={topics} />
       {examUnlock && <RecommendationCard recommendation={recommendNextStep(topics)} />}
-      <ListGroup>
-        <ListRow
-          icon="albums-outline"
-          title={t('exam.home.byTopic')}
-          description={t('exam.home.byTopicHint', { count: topics.length })}
-          onPress={() => navigation.navigate('PracticeTopics')}
-        />
-        {examUnlock && <MockHistoryRow />}
-      </ListGroup>
       <PreviewPrompt />
       <SectionTitle>{t('exam.home.progress')}</SectionTitle>
       <ScoreBarGroup>
@@ -90,6 +81,15 @@ function ExamHomeContent({ state }: { state: StudyState }): ReactElement {
           />
         ))}
       </ScoreBarGroup>
+      <ListGroup>
+        <ListRow
+          icon="albums-outline"
+          title={t('exam.home.byTopic')}
+          description={t('exam.home.byTopicHint', { count: topics.length })}
+          onPress={() => navigation.navigate('PracticeTopics')}
+        />
+        {examUnlock && <MockHistoryRow />}
+      </ListGroup>
       {state.examDate !== null && (
         <Button
           variant="text"

@@ -31,8 +31,13 @@ function ShortcutTile({
 }: ShortcutTileProps): ReactElement {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const caption = isLocked ? t('common.locked') : description;
   return (
-    <Card onPress={onPress} style={{ flexGrow: 1, flexBasis: MIN_TILE_WIDTH * fontScale }}>
+    <Card
+      accessibilityLabel={`${title}, ${caption}`}
+      onPress={onPress}
+      style={{ flexGrow: 1, flexBasis: MIN_TILE_WIDTH * fontScale }}
+    >
       <Row justify="space-between" align="flex-start">
         <IconTile icon={icon} />
         {isLocked && <Icon name="lock-closed" size={16} color="onSurfaceVariant" />}
@@ -40,7 +45,7 @@ function ShortcutTile({
       <Column>
         <Text variant="cardTitle">{title}</Text>
         <Text variant="caption" color="onSurfaceVariant">
-          {isLocked ? t('common.locked') : description}
+          {caption}
         </Text>
       </Column>
     </Card>

@@ -111,7 +111,7 @@ test('the timer pauses in the background', async () => {
   await advanceMinutes(10);
   setAppState('active');
   await advanceMinutes(1);
-  expect(await screen.findByRole('timer')).toHaveAccessibleName('119 minutes left');
+  expect(await screen.findByRole('timer', { name: '119 minutes left' })).toBeOnTheScreen();
 });
 
 test('the timer pauses after leaving the exam', async () => {

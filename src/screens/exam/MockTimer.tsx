@@ -57,5 +57,11 @@ export function MockTimer({ getElapsedMs }: { getElapsedMs: () => number }): Rea
 
 const styles = StyleSheet.create({
   // The minimum width keeps the title still, since the digits of Poppins differ in width.
-  pill: { minWidth: 92, minHeight: 32, paddingHorizontal: spacing.sm, borderRadius: radii.pill },
+  pill: {
+    minWidth: 92,
+    minHeight: 32,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    borderRadius: radii.pill,
+  },
 });

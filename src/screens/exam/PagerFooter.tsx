@@ -35,4 +35,5 @@ export function PagerFooter({
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '42%' } });
+// The buttons share the row equally, and stack when large text makes one wider than half of it.
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '48.5%' } });

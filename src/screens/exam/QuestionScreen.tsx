@@ -104,7 +104,12 @@ export function QuestionScreen({
           {timer && readAloudButton}
         </Row>
       </Column>
-      <Text testID="question-text" variant="question" accessibilityLanguage={language}>
+      <Text
+        testID="question-text"
+        variant="question"
+        style={styles.text}
+        accessibilityLanguage={language}
+      >
         {text}
       </Text>
       <Column role="radiogroup" aria-label={t('exam.question.options')} gap="sm">
@@ -134,7 +139,8 @@ export function QuestionScreen({
   );
 }
 
-// The touch targets of the toolbars are taller than their content.
 const styles = StyleSheet.create({
+  text: { marginBottom: spacing.xs },
+  // The touch targets of the toolbars are taller than their content.
   toolbars: { marginTop: -spacing.md, marginBottom: -spacing.sm },
 });
