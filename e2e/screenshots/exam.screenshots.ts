@@ -19,9 +19,9 @@ test('free preview', async ({ app, page, capture, t }) => {
   await expect(app.getText(t('exam.home.noDate'))).toBeVisible();
   await capture('exam-home-free');
   await app.pressButton(t('exam.home.setDate'));
-  await page.getByTestId('react-native-paper-dates-close').hover();
+  await page.getByRole('button', { name: t('common.close'), exact: true }).hover();
   await capture('exam-date-picker');
-  await page.getByTestId('react-native-paper-dates-close').click();
+  await pressExactButton(app, t('common.close'));
   await app.pressButton(t('exam.home.byTopic'));
   await capture('exam-topics-free');
   await app.pressButton(t('exam.categories.accessibility'));
@@ -122,4 +122,16 @@ test('time running out', async ({ app, page, capture, t }) => {
   await capture('exam-results-timed-out');
   await app.pressButton(t('exam.results.review', { count: 79 }));
   await capture('exam-review-unanswered');
+});
+
+test('database unavailable', async ({ app, context, page, capture, t }) => {
+  let failDownload = () => {};
+  const downloadFailure = new Promise<void>((resolve) => (failDownload = resolve));
+  await context.route(/\.wasm/, (route) => downloadFailure.then(() => route.abort()));
+  await app.launch({ profile: { mode: 'candidate' } });
+  await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
+  await capture('exam-home-loading');
+  failDownload();
+  await expect(app.getText(t('common.loadFailed.title'))).toBeVisible();
+  await capture('exam-home-error');
 });

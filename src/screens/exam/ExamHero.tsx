@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/Card';
@@ -18,6 +18,8 @@ import type { Score } from '../../domain/exam/score';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useUpdateProfile } from '../../hooks/useProfile';
 import { ScoreRing } from './ScoreRing';
+
+const MIN_TEXT_WIDTH = 130;
 
 function formatDaysLeft(t: TFunction, daysLeft: number | null): string {
   if (daysLeft === null) return t('exam.home.noDate');
@@ -67,6 +69,7 @@ export function ExamHero({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { fontScale } = useWindowDimensions();
   const { examDate, today } = state;
   const remainingCount = countRemainingToday(state);
   const hasAnswers = accuracy.totalCount > 0;
@@ -74,8 +77,8 @@ export function ExamHero({
     <HeroCard>
       <Column>
         <ExamDateButton examDate={examDate} today={today} />
-        <Row gap="md">
-          <Column fill gap="xs">
+        <Row wrap gap="md">
+          <Column gap="xs" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <Text role="heading" variant="heading" color="onHero">
               {formatDaysLeft(t, examDate === null ? null : countDaysBetween(today, examDate))}
             </Text>
@@ -117,6 +120,7 @@ export function ExamHero({
 }
 
 const styles = StyleSheet.create({
+  text: { flexGrow: 1, flexShrink: 1 },
   dateButton: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -91,6 +91,14 @@ test('reading aloud omits the explanation for a free user', async () => {
   expect(speak).toHaveBeenCalledWith(formatQuestion(question, 'en'), expect.anything());
 });
 
+test('a mistake report names the question without its explanation', async () => {
+  await openPractice(freeCandidate);
+  const question = await answerQuestion('wrong');
+  await pressButton('Report a mistake');
+  const details = await screen.findByText(question.id, { exact: false });
+  expect(details).not.toHaveTextContent(question.en.explanation, { exact: false });
+});
+
 describe('at the end of a set with one missed question', () => {
   let missedQuestion: Question;
 

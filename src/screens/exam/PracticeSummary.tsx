@@ -55,6 +55,7 @@ export function PracticeSummary({ answers, onContinue }: PracticeSummaryProps): 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const score = calculateScore(answers);
+  const categoryCount = new Set(answers.map((answer) => answer.category)).size;
   const wrongAnswers = answers.filter((answer) => !answer.isCorrect);
   return (
     <Screen
@@ -77,7 +78,7 @@ export function PracticeSummary({ answers, onContinue }: PracticeSummaryProps): 
         caption={t('exam.summary.score', { part: score.correctCount, total: score.totalCount })}
       />
       {wrongAnswers.length > 0 && <MissedQuestions answers={wrongAnswers} />}
-      <CategoryBreakdown answers={answers} />
+      {categoryCount > 1 && <CategoryBreakdown answers={answers} />}
       <PreviewPrompt />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import compact from 'lodash/compact';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -11,6 +11,8 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { spacing } from '../../constants/theme';
 import { getPercentage, isPassingScore, type Score } from '../../domain/exam/score';
+
+const MIN_LABEL_WIDTH = 110;
 
 interface ScoreBarProps {
   label: string;
@@ -22,12 +24,13 @@ interface ScoreBarProps {
 /** A labelled bar, which is amber and has an icon when `score` is below the passing mark. */
 export function ScoreBar({ label, value, score, onPress }: ScoreBarProps): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const isBelowMark = score.totalCount > 0 && !isPassingScore(score);
   const description = compact([label, value, isBelowMark && t('exam.belowMark')]).join(', ');
   const content = (
     <Column gap="xs" style={styles.content}>
-      <Row aria-hidden wrap justify="space-between" style={styles.labels}>
-        <Text>{label}</Text>
+      <Row aria-hidden wrap style={styles.labels}>
+        <Text style={{ flexGrow: 1, flexBasis: MIN_LABEL_WIDTH * fontScale }}>{label}</Text>
         <Row gap="xs">
           {isBelowMark && <Icon name="alert-circle" size={14} color="warning" />}
           <Text variant="caption" color={isBelowMark ? 'warning' : 'onSurfaceVariant'}>
