@@ -38,7 +38,7 @@ function addLargeTextStyle(page: Page) {
   return page.addStyleTag({
     content: `
       [dir="auto"]:not([aria-hidden="true"], [role="img"], [dir="auto"] *) { zoom: 2; }
-      :is([role="tablist"], [role="progressbar"]) [dir="auto"]:not([aria-hidden="true"]),
+      :is([role="tablist"], [role="progressbar"], [role="timer"]) [dir="auto"]:not([aria-hidden="true"]),
       [data-testid="screen-title"] { zoom: ${COMPACT_MAX_FONT_SCALE} !important; }`,
   });
 }

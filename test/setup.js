@@ -11,4 +11,10 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 );
 
 require('react-native-reanimated').setUpTests();
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 15_000 });
+
+const { notifyManager } = require('@tanstack/react-query');
+const { act, configure } = require('@testing-library/react-native');
+
+configure({ asyncUtilTimeout: 15_000 });
+// TanStack Query notifies components from a timer, outside any `act` scope of the test.
+notifyManager.setNotifyFunction((notify) => act(notify));
