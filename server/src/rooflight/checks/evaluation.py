@@ -37,6 +37,8 @@ from rooflight.public_data.sources import (
 # The app's own timeout is 10 s, and the error response has to arrive before it.
 INTERACTIVE_LIMITS = LookupLimits(timeout_seconds=8, max_concurrent_requests=8)
 BACKGROUND_LIMITS = LookupLimits(timeout_seconds=120, max_concurrent_requests=5)
+# The DMV signal is optional, so a hanging state portal must not use up a daily batch's timeout.
+DMV_TIMEOUT_SECONDS = 15
 
 CheckOutcome: TypeAlias = CheckResult | SourceError
 
@@ -99,7 +101,9 @@ class _Batch:
             for request, vehicle in pairs
             if isinstance(vehicle, Lookup) and (vin := select_vin(request, vehicle.match))
         }
-        registrations = await self.public_data.registrations.find_registrations(vins, self.budget)
+        registrations = await self.public_data.registrations.find_registrations(
+            vins, self.budget.limit_duration(DMV_TIMEOUT_SECONDS)
+        )
 
         def build_outcome(
             request: VehicleCheckRequest, vehicle: Outcome[VehicleRecord]

@@ -5,11 +5,12 @@ returned as the outcome of the keys that it affects, and is never raised.
 """
 
 import asyncio
+import copy
 import re
 from collections.abc import Collection, Mapping
 from dataclasses import dataclass
 from datetime import datetime
-from typing import Generic, NamedTuple, Never, Protocol, TypeAlias, TypeVar
+from typing import Generic, NamedTuple, Never, Protocol, Self, TypeAlias, TypeVar
 
 from rooflight.public_data.records import (
     ApplicationRecord,
@@ -63,6 +64,12 @@ class LookupBudget:
     def __init__(self, limits: LookupLimits) -> None:
         self.deadline = asyncio.get_running_loop().time() + limits.timeout_seconds
         self.semaphore = asyncio.Semaphore(limits.max_concurrent_requests)
+
+    def limit_duration(self, timeout_seconds: float) -> Self:
+        """Return a budget with the same request slots that ends within `timeout_seconds`."""
+        budget = copy.copy(self)
+        budget.deadline = min(self.deadline, asyncio.get_running_loop().time() + timeout_seconds)
+        return budget
 
 
 class PlateKey(NamedTuple):
