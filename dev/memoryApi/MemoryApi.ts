@@ -22,7 +22,7 @@ export class MemoryApi implements ApiTransport {
   readonly baseUrl = 'http://memory.invalid';
   readonly checks = new MemoryChecks();
   readonly entitlements = new MemoryEntitlements();
-  readonly monitoring = new MemoryMonitoring();
+  readonly monitoring = new MemoryMonitoring(this.checks);
   readonly support = new MemorySupport();
   /** Device ids whose requests get 401. */
   readonly rejectedDeviceIds = new Set<string | null>();

@@ -60,7 +60,7 @@ export function DevMenu({
                 <ProfileSection />
                 <SourceSection usesMemoryApi={apiSectionProps.usesMemoryApi} />
                 <BillingSection />
-                <MonitoringSection />
+                <MonitoringSection usesMemoryApi={apiSectionProps.usesMemoryApi} />
                 <NotificationSection />
                 <ExamSection />
                 <ApiSection {...apiSectionProps} />

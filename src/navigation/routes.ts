@@ -22,7 +22,8 @@ export type MainParamList = MonitorParamList &
   ExamParamList &
   SettingsParamList & {
     Tabs: NavigatorScreenParams<TabParamList> | undefined;
-    Alerts: undefined;
+    /** With `pushedAlertId`, the inbox opens that alert once it is on the phone. */
+    Alerts: { pushedAlertId?: string } | undefined;
     Paywall: { feature: PaidFeature };
     /** `details` is plain text about the question or result, for the optional details file. */
     SupportReport: { topic: 'general' | 'question' | 'checkResult'; details?: string };

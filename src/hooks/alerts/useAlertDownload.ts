@@ -1,0 +1,46 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { downloadAlerts } from '../../services/alertSync';
+import { useEntitlements } from '../billing/useEntitlements';
+import { useSaveResults } from '../monitor/useSavedResults';
+import { alertQueryKeys, enqueueRefetch, RETRY_INTERVAL_MS } from './alertQueries';
+
+// A daily run that finds no change sends no signal to an app that stays open.
+const POLL_INTERVAL_MS = 15 * 60 * 1000;
+
+/**
+ * Downloads alerts and daily results at launch, in the foreground and on reconnection. It relies
+ * on the cached entitlement, so a tapped push does not wait for the store's verification.
+ */
+export function useAlertDownload(): UseQueryResult<null> {
+  const services = useServices();
+  const saveResults = useSaveResults();
+  return useQuery({
+    queryKey: alertQueryKeys.alertDownload,
+    queryFn: async ({ client }) => {
+      const { isTargetLost } = await downloadAlerts(services, saveResults);
+      if (isTargetLost) void enqueueRefetch(client, alertQueryKeys.targetUpload);
+      await Promise.all([
+        client.invalidateQueries({ queryKey: alertQueryKeys.savedAlerts }),
+        client.invalidateQueries({ queryKey: alertQueryKeys.monitoringState }),
+      ]);
+      return null;
+    },
+    enabled: useEntitlements().monitorPro,
+    networkMode: 'online',
+    refetchOnWindowFocus: 'always',
+    refetchOnReconnect: 'always',
+    refetchInterval: ({ state }) => (state.error ? RETRY_INTERVAL_MS : POLL_INTERVAL_MS),
+  });
+}
+
+/** The returned function never rejects, and resolves at once while offline. */
+export function useRefreshAlerts(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return useCallback(
+    () => enqueueRefetch(queryClient, alertQueryKeys.alertDownload),
+    [queryClient],
+  );
+}

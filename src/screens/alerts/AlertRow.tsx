@@ -1,0 +1,123 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { Column } from '../../components/Layout';
+import { StatusChip } from '../../components/StatusChip';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { fontFamilies, radii, spacing } from '../../constants/theme';
+import { hasRemovedIdentifier, type SavedAlert } from '../../domain/alerts/alert';
+import type { CheckWording } from '../../hooks/monitor/useCheckWording';
+import { useColors } from '../../hooks/useColors';
+import { useProfile } from '../../hooks/useProfile';
+import { joinPhrases } from '../monitor/text/joinPhrases';
+import { describeAlert, describeSubject } from './alertText';
+
+/** The top of a section's card. The list is virtualized, so each row draws its part of the card. */
+export function AlertSectionHeader({ title }: { title: string }): ReactElement {
+  const colors = useColors();
+  return (
+    <View
+      style={[
+        styles.header,
+        { backgroundColor: colors.surfaceVariant, borderColor: colors.outline },
+      ]}
+    >
+      <Text role="heading" variant="captionStrong" color="onSurfaceVariant">
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+interface AlertRowProps {
+  alert: SavedAlert;
+  wording: CheckWording;
+  isFromToday: boolean;
+  isLastInSection: boolean;
+  onOpen: (alert: SavedAlert) => void;
+}
+
+export const AlertRow = memo(function AlertRow({
+  alert,
+  wording,
+  isFromToday,
+  isLastInSection,
+  onOpen,
+}: AlertRowProps): ReactElement {
+  const colors = useColors();
+  const profile = useProfile();
+  const { t, formatDate, formatTime } = wording;
+  const { createdAt, isRead } = alert;
+  const { title, message, icon, tone } = describeAlert(wording, alert);
+  const caption = joinPhrases(
+    isFromToday ? formatTime(createdAt) : formatDate(createdAt),
+    describeSubject(wording, alert),
+  );
+  const removalLabel =
+    alert.kind !== 'deadline' &&
+    hasRemovedIdentifier(alert, profile) &&
+    t('alerts.removedIdentifier.label');
+
+  return (
+    <Touchable
+      aria-label={[!isRead && t('alerts.unread'), title, message, caption, removalLabel]
+        .filter(Boolean)
+        .join('\n')}
+      onPress={() => onOpen(alert)}
+      style={[
+        styles.row,
+        isLastInSection && styles.lastRow,
+        { backgroundColor: colors.surface, borderColor: colors.outline },
+      ]}
+    >
+      <IconTile icon={icon} tone={tone} size={40} />
+      <Column fill gap="xs">
+        <Column>
+          <Text variant="bodyStrong" style={isRead && styles.readTitle}>
+            {title}
+          </Text>
+          <Text color={isRead ? 'onSurfaceVariant' : 'onSurface'}>{message}</Text>
+        </Column>
+        <Text variant="caption" color="onSurfaceVariant">
+          {caption}
+        </Text>
+        {removalLabel && <StatusChip tone="neutral" label={removalLabel} />}
+      </Column>
+      <Column align="center" justify="center" style={styles.indicator}>
+        {isRead ? (
+          <Icon name="chevron-forward" size={16} color="onSurfaceVariant" />
+        ) : (
+          <View style={[styles.unreadDot, { backgroundColor: colors.primary }]} />
+        )}
+      </Column>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  header: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  row: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderWidth: 1,
+    borderTopWidth: 0,
+  },
+  lastRow: {
+    marginBottom: spacing.md,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  readTitle: { fontFamily: fontFamilies.medium },
+  indicator: { width: 16, height: 21, marginHorizontal: -spacing.xs },
+  unreadDot: { width: 10, height: 10, borderRadius: radii.pill },
+});
