@@ -47,7 +47,7 @@ const memoryApiActions: DevActions = {
   'Source answers normally': () => (memoryApi.checks.isSourceAvailable = true),
 };
 
-export function SourceSection({ usesMemoryApi }: { usesMemoryApi?: boolean }): ReactElement {
+export function SourceSection({ usesMemoryApi }: { usesMemoryApi: boolean }): ReactElement {
   return (
     <DevSection title="Public data source">
       {Object.entries(usesMemoryApi ? memoryApiActions : serverActions).map(([title, onRun]) => (

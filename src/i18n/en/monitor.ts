@@ -150,7 +150,7 @@ export const monitor = {
   limits: {
     license: 'TLC summonses and points, your DMV driver license, insurance and tolls.',
     tickets:
-      'TLC summonses and points, your DMV driver license, insurance and tolls. The city adds new tickets about once a week, so a recent one may be missing. A rented car also shows other drivers’ tickets.',
+      'TLC summonses and points, your DMV driver license, insurance and tolls.\n\nThe city adds new tickets about once a week, so a recent one may be missing. A rented car also shows other drivers’ tickets.',
     application:
       'TLC’s messages to you, the reason for a decision, and documents that TLC has not processed yet.',
   },

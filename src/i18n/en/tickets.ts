@@ -60,8 +60,7 @@ export const tickets = {
     details: 'Details',
     amounts: 'Amounts',
     lastAmountDue: 'Last known amount due',
-    copyHint:
-      'Opening the city’s site from here copies the summons number, so that you can paste it there.',
+    copyHint: 'The summons number is copied when you open the city’s site.',
     noAmount: 'Not published',
   },
   fields: {

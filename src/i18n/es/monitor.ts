@@ -47,7 +47,7 @@ export const monitor: Translation<typeof english> = {
     medallion: 'Medallón {{number}}',
     application: 'Solicitud {{number}}',
   },
-  status: { clear: 'No se ven problemas', unchecked: 'Aún sin consultar' },
+  status: { clear: 'Sin novedad', unchecked: 'Aún sin consultar' },
   time: {
     today: 'hoy, {{time}}',
     yesterday: 'ayer, {{time}}',
@@ -155,14 +155,14 @@ export const monitor: Translation<typeof english> = {
     license:
       'Citaciones y puntos de la TLC, su licencia de conducir del DMV, el seguro y los peajes.',
     tickets:
-      'Citaciones y puntos de la TLC, su licencia de conducir del DMV, el seguro y los peajes. La ciudad agrega multas más o menos cada semana, así que puede faltar alguna reciente. Un vehículo alquilado también muestra multas de otros conductores.',
+      'Citaciones y puntos de la TLC, su licencia de conducir del DMV, el seguro y los peajes.\n\nLa ciudad agrega multas más o menos cada semana, así que puede faltar alguna reciente. Un vehículo alquilado también muestra multas de otros conductores.',
     application:
       'Los mensajes que le envía la TLC, el motivo de una decisión y los documentos que la TLC aún no ha procesado.',
   },
   disclaimers: {
     tlc: 'Los datos públicos pueden estar incompletos. Verifique con la TLC.',
     finance:
-      'Los datos públicos pueden estar incompletos. Verifique con el Departamento de Finanzas de NYC.',
+      'Los datos públicos pueden estar incompletos. Verifique con el Departamento de Finanzas.',
   },
   channels: {
     tlcPhone: 'Llamar a la TLC',

@@ -65,8 +65,7 @@ export const tickets: Translation<typeof english> = {
     details: 'Detalles',
     amounts: 'Montos',
     lastAmountDue: 'Último saldo conocido',
-    copyHint:
-      'Al abrir el sitio de la ciudad desde aquí se copia el número de citación, para que lo pegue allí.',
+    copyHint: 'El número de citación se copia al abrir el sitio de la ciudad.',
     noAmount: 'No publicado',
   },
   fields: {

@@ -65,8 +65,8 @@ export function CheckCard({ check, request }: CheckCardProps): ReactElement {
         <Column gap="sm">
           <Row gap="md" align="flex-start">
             <IconTile icon={iconByKind[kind]} />
-            <Column fill style={styles.summary}>
-              <Row wrap justify="space-between" style={styles.wrappingRow}>
+            <Column fill gap="xs">
+              <Row wrap justify="space-between" gap="xs">
                 <Text variant="cardTitle">{title}</Text>
                 {result && (
                   <Animated.View key={result.checkedAt} entering={FadeIn} style={styles.badge}>
@@ -89,7 +89,7 @@ export function CheckCard({ check, request }: CheckCardProps): ReactElement {
       {failure && <FailureBanner failure={failure} />}
       <Column>
         <Divider />
-        <Row wrap justify="space-between" style={styles.wrappingRow}>
+        <Row wrap justify="space-between" gap="none" style={styles.footer}>
           <Text variant="caption" color="onSurfaceVariant" style={styles.time}>
             {result
               ? t('monitor.time.checked', { time: formatRecentTime(result.checkedAt) })
@@ -109,9 +109,8 @@ export function CheckCard({ check, request }: CheckCardProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.md, paddingBottom: 0 },
-  summary: { gap: 2 },
-  wrappingRow: { rowGap: 0 },
+  card: { gap: spacing.md, paddingBottom: 2 },
+  footer: { columnGap: spacing.sm },
   badge: { maxWidth: '100%' },
   time: { paddingVertical: spacing.sm },
 });

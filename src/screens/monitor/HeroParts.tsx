@@ -2,15 +2,23 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import type { IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { toneIcons } from '../../components/toneIcons';
 import { COMPACT_MAX_FONT_SCALE, spacing, type Tone } from '../../constants/theme';
 import type { CheckResult } from '../../domain/monitor/checks';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useColors } from '../../hooks/useColors';
 import { listResultDates } from './text/resultText';
+
+const symbolByTone: Record<Tone, IconName> = {
+  neutral: 'help',
+  info: 'hourglass',
+  success: 'checkmark-sharp',
+  warning: 'alert-sharp',
+  error: 'warning',
+};
 
 export function HeroCaption({ children }: { children: string }): ReactElement {
   return (
@@ -28,7 +36,7 @@ export function HeroTopRow({
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <Row wrap justify="space-between" style={styles.topRow}>
+    <Row wrap justify="space-between" gap="xs">
       {children}
       {plate ? (
         <Column style={[styles.plate, { backgroundColor: colors.accent }]}>
@@ -49,7 +57,7 @@ export function HeroTopRow({
 export function HeroTitle({ title, tone }: { title: string; tone?: Tone }): ReactElement {
   return (
     <Row>
-      {tone && <IconTile icon={toneIcons[tone]} tone={tone} size={32} />}
+      {tone && <IconTile icon={symbolByTone[tone]} tone={tone} size={30} />}
       <Text
         role="heading"
         variant="heading"
@@ -79,6 +87,7 @@ export function HeroDates({ result }: { result: CheckResult }): ReactElement {
       accessible
       wrap
       justify="space-between"
+      gap="none"
       style={[styles.dates, { borderColor: colors.heroTrack }]}
     >
       {listResultDates(wording, result).map((line) => (
@@ -89,8 +98,7 @@ export function HeroDates({ result }: { result: CheckResult }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  topRow: { rowGap: spacing.xs },
   plate: { paddingHorizontal: spacing.sm, paddingVertical: 2, borderRadius: 6 },
   plateText: { letterSpacing: 0.8 },
-  dates: { rowGap: 0, paddingTop: spacing.md, borderTopWidth: 1 },
+  dates: { columnGap: spacing.sm, paddingTop: spacing.md, borderTopWidth: 1 },
 });

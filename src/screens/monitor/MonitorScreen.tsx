@@ -9,6 +9,7 @@ import { useCheckRunner } from '../../hooks/monitor/useCheckRunner';
 import { useCheckStates } from '../../hooks/monitor/useCheckStates';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useProfile } from '../../hooks/useProfile';
+import { AlertsButton } from '../alerts/AlertsButton';
 import { OfflineBanner } from './CheckBanners';
 import { CheckCard, EmptyCheckCard } from './CheckCard';
 import { DriverModeOffer } from './DriverModeOffer';
@@ -33,6 +34,7 @@ export function MonitorScreen(): ReactElement {
     <Screen
       kind="tab"
       title={wording.t('common.tabs.Monitor')}
+      headerAction={<AlertsButton />}
       refresh={runner.refresh}
     >
       {savedResultsQuery.data ? (

@@ -11,6 +11,7 @@ import { useEntitlements } from '../../hooks/billing/useEntitlements';
 import type { CheckRunner } from '../../hooks/monitor/useCheckRunner';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useProfile } from '../../hooks/useProfile';
+import { AutoCheckStatus } from '../alerts/AutoCheckStatus';
 import { HeroCaption, HeroTitle, HeroTopRow } from './HeroParts';
 import { describeOverview } from './text/overviewText';
 
@@ -38,7 +39,7 @@ export function OverviewCard({ checks, runner }: OverviewCardProps): ReactElemen
       <Column gap="xs">
         <HeroTopRow plate={isCandidate ? null : plateNumber}>
           {monitorPro && !needsSetup ? (
-            null
+            <AutoCheckStatus />
           ) : (
             <HeroCaption>
               {t(isCandidate ? 'monitor.overview.candidateCaption' : 'monitor.overview.caption')}

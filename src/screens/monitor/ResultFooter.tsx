@@ -13,7 +13,7 @@ import type { CheckState } from '../../domain/monitor/checkState';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { Footnote } from './Footnote';
-import { channelNamesByKind, officialChannels } from './officialChannels';
+import { listChannelNames, officialChannels } from './officialChannels';
 import { formatResultDetails, getDisclaimer } from './text/resultSections';
 
 interface ResultFooterProps {
@@ -48,7 +48,7 @@ export function ResultFooter({ check, result }: ResultFooterProps): ReactElement
       />
       <SectionTitle>{t('monitor.sections.channels')}</SectionTitle>
       <ListGroup>
-        {channelNamesByKind[kind].map((name) => (
+        {listChannelNames(result).map((name) => (
           <ListRow
             key={name}
             icon={officialChannels[name].icon}

@@ -1,5 +1,5 @@
 import type { IconName } from '../../components/Icon';
-import type { CheckKind } from '../../domain/monitor/checks';
+import type { CheckKind, CheckResult } from '../../domain/monitor/checks';
 
 const FINANCE_URL = 'https://www.nyc.gov/site/finance/vehicles';
 
@@ -34,10 +34,15 @@ export const officialChannels = {
 
 export type ChannelName = keyof typeof officialChannels;
 
-export const channelNamesByKind: Record<CheckKind, ChannelName[]> = {
+const channelNamesByKind: Record<CheckKind, ChannelName[]> = {
   driver: ['tlcPhone', 'tlcPortal'],
   vehicle: ['tlcPhone', 'tlcPortal', 'dmvPhone', 'dmvSite'],
-  // The city advises a driver at risk of booting to read its judgment page before paying online.
-  tickets: ['judgment', 'cityPay', 'dispute', 'cityPhone'],
+  tickets: ['cityPay', 'dispute', 'cityPhone'],
   application: ['tlcPortal', 'tlcPhone', 'drugTestPhone', 'newDrivers'],
 };
+
+/** The city advises a driver with judgments to read its page about them before paying online. */
+export function listChannelNames(result: CheckResult): ChannelName[] {
+  const names = channelNamesByKind[result.kind];
+  return result.kind === 'tickets' && result.judgmentDueCents > 0 ? ['judgment', ...names] : names;
+}

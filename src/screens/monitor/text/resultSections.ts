@@ -6,6 +6,7 @@ import type {
   VehicleResult,
 } from '../../../domain/monitor/checks';
 import type { CheckState } from '../../../domain/monitor/checkState';
+import { formatCompanyName } from '../../../domain/monitor/companyName';
 import type { CheckWording } from '../../../hooks/monitor/useCheckWording';
 import { describeFinding, getViolationName } from '../../../i18n/checkWording';
 import { formatMoney } from '../../../i18n/formatters';
@@ -56,7 +57,10 @@ function listVehicleSections(
           t('monitor.fields.wheelchairAccessible'),
           vehicle.isWheelchairAccessible && t('monitor.values.yes'),
         ],
-        [t(isYellowCab ? 'monitor.fields.agent' : 'monitor.fields.base'), vehicle.baseName],
+        [
+          t(isYellowCab ? 'monitor.fields.agent' : 'monitor.fields.base'),
+          vehicle.baseName && formatCompanyName(vehicle.baseName),
+        ],
       ]),
     permit &&
       buildSection(t('monitor.sections.permit'), [
