@@ -18,3 +18,12 @@ export function setTimeZone(timeZone: string) {
 }
 
 afterEach(() => setTimeZone(initialTimeZone));
+
+/** From UTC-11 to UTC+14. In Santiago, daylight saving skips midnight. */
+export const sampleTimeZones = [
+  'Pacific/Pago_Pago',
+  'America/New_York',
+  'America/Santiago',
+  'Asia/Dhaka',
+  'Pacific/Kiritimati',
+];

@@ -14,8 +14,9 @@ import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { Text } from './Text';
 
-registerTranslation('en', en);
-registerTranslation('es', es);
+// Plain `es` abbreviates the weekdays as in Spain, with X for Wednesday.
+registerTranslation('en-US', en);
+registerTranslation('es-US', es);
 
 /** The calendar fills its parent. This height fits its header and six weeks. */
 const CALENDAR_HEIGHT = 432;
@@ -75,11 +76,11 @@ export function DatePicker({
               onPress={onClose}
             />
           </Row>
-          <View style={styles.calendar}>
+          <View testID="calendar" style={styles.calendar}>
             <ThemeProvider theme={calendarTheme}>
               <Calendar
                 mode="single"
-                locale={language}
+                locale={`${language}-US`}
                 date={value ? parseCalendarDate(value) : undefined}
                 validRange={minimumDate ? { startDate: parseCalendarDate(minimumDate) } : undefined}
                 onChange={({ date }) => {

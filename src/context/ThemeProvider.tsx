@@ -51,7 +51,7 @@ function createPaperTheme(colors: Colors): MD3Theme {
       outlineVariant: colors.outline,
       inverseSurface: inverseColors.surfaceVariant,
       inverseOnSurface: inverseColors.onSurface,
-      inversePrimary: inverseColors.primary,
+      inversePrimary: isDark ? lightColors.header : darkColors.primary,
       elevation: {
         level0: 'transparent',
         level1: colors.surface,

@@ -6,6 +6,7 @@ import {
   defaultReminderPreferences,
   type ReminderPreferences,
 } from '../../src/domain/deadlines/reminderPreferences';
+import type { ScheduledReminder } from '../../src/domain/deadlines/reminders';
 import type { NotificationPermission } from '../../src/services/push/push';
 import { storedReminderPreferences } from '../../src/services/storage/storedReminderPreferences';
 import { seedStoredValue } from '../storageSeed';
@@ -37,5 +38,18 @@ export function seedEnabledNotifications(permission: NotificationPermission = 'g
   return {
     ...seedStoredValue('app', storedReminderPreferences, buildReminderPreferences()),
     ...seedStoredValue('standIn', storedFakePermission, permission),
+  };
+}
+
+export function buildScheduledReminder(id: string): ScheduledReminder {
+  return {
+    id,
+    deadlineId: 'deadline-1',
+    deadlineTitle: 'Defensive driving',
+    dueDate: '2027-06-15',
+    offsetDays: 7,
+    triggerAt: '2027-06-08T13:00:00.000Z',
+    title: 'Defensive driving',
+    body: 'This deadline is due Tue, Jun 15.',
   };
 }

@@ -14,7 +14,7 @@ interface CompletionContext {
   deadlines: Deadline[];
 }
 
-/** Returns null when the type does not recur, or when `deadlines` already holds a later one. */
+/** Returns null when the type does not recur, or when `deadlines` already holds the next one. */
 export function getNextOccurrence(
   { id, type, title, dueDate, notes, reminderOffsetsDays, suggestionKey }: Deadline,
   { completionDate, isGreenCab, deadlines }: CompletionContext,
@@ -27,10 +27,9 @@ export function getNextOccurrence(
   const isAlreadyAdded = deadlines.some(
     (other) =>
       other.id !== id &&
-      other.completedAt === null &&
       other.type === type &&
       other.title === title &&
-      other.dueDate > dueDate,
+      other.dueDate === nextDueDate,
   );
   if (isAlreadyAdded) return null;
   // The notes of a suggested deadline name the dates of that occurrence only.

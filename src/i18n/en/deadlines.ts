@@ -82,10 +82,10 @@ export const deadlines = {
   },
   completion: {
     complete: 'Mark as done',
-    reopen: 'Mark as not done',
+    reopen: 'Reopen',
     checkboxLabel: 'Done: {{title}}',
-    completed: '“{{title}}” marked as done',
-    reopened: '“{{title}}” is open again',
+    completed: 'Marked as done',
+    reopened: 'Marked as not done',
     undo: 'Undo',
   },
   next: {

@@ -34,7 +34,8 @@ export const deadlines: Translation<typeof english> = {
       rule: 'Solicítela al menos 30 días antes de que venza su licencia de conductor o de vehículo. No puede trabajar con una licencia vencida.',
     },
     drugTest: {
-      name: 'Prueba de drogas',
+      // The line break keeps this option as narrow as the other five.
+      name: 'Prueba\nde drogas',
       title: 'Prueba de drogas',
       cycle: 'Cada año',
       rule: 'Se hace cada año, en los 90 días antes del mes y día en que vence su licencia de la TLC. Si no la hace, le suspenden la licencia.',
@@ -93,11 +94,11 @@ export const deadlines: Translation<typeof english> = {
     },
   },
   completion: {
-    complete: 'Marcar como hecho',
-    reopen: 'Marcar como pendiente',
+    complete: 'Ya lo hice',
+    reopen: 'Reabrir',
     checkboxLabel: 'Hecho: {{title}}',
-    completed: '“{{title}}” se marcó como hecho',
-    reopened: '“{{title}}” está pendiente otra vez',
+    completed: 'Marcado como hecho',
+    reopened: 'Marcado como pendiente',
     undo: 'Deshacer',
   },
   next: {

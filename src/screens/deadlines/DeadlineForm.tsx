@@ -8,7 +8,6 @@ import { Button } from '../../components/Button';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
 import { IconButton } from '../../components/IconButton';
 import { Column, Row } from '../../components/Layout';
-import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import {
@@ -122,23 +121,21 @@ export function DeadlineForm({
     >
       <Column gap="lg">
         {deadline && (
-          <ListGroup>
-            <Row wrap justify="space-between">
-              <DeadlineChip deadline={deadline} today={today} />
-              <Button
-                variant="text"
-                icon={isCompleted ? 'arrow-undo-outline' : 'checkmark-circle-outline'}
-                label={t(
-                  isCompleted ? 'deadlines.completion.reopen' : 'deadlines.completion.complete',
-                )}
-                onPress={() =>
-                  submitForm((values) =>
-                    toggleCompletion({ ...deadline, ...toDeadlineInput(values) }),
-                  )
-                }
-              />
-            </Row>
-          </ListGroup>
+          <Row wrap justify="space-between">
+            <DeadlineChip deadline={deadline} today={today} />
+            <Button
+              variant="secondary"
+              icon={isCompleted ? 'arrow-undo-outline' : 'checkmark-circle-outline'}
+              label={t(
+                isCompleted ? 'deadlines.completion.reopen' : 'deadlines.completion.complete',
+              )}
+              onPress={() =>
+                submitForm((values) =>
+                  toggleCompletion({ ...deadline, ...toDeadlineInput(values) }),
+                )
+              }
+            />
+          </Row>
         )}
         <DeadlineTypeField form={form} />
         <TextField

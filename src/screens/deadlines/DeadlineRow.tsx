@@ -37,6 +37,7 @@ export function DeadlineRow({
   const colors = useColors();
   const { formatDate, formatWeekdayDate } = useFormatters();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const hasSwipedRef = useRef(false);
   const { type, title, dueDate } = deadline;
   const isCompleted = deadline.completedAt !== null;
   const isDueThisYear = dueDate.slice(0, 4) === today.slice(0, 4);
@@ -46,6 +47,7 @@ export function DeadlineRow({
       <Swipeable
         ref={swipeableRef}
         overshootRight={false}
+        onSwipeableOpenStartDrag={() => (hasSwipedRef.current = true)}
         onSwipeableWillOpen={() => {
           swipeableRef.current?.close();
           onRequestDeletion();
@@ -62,7 +64,11 @@ export function DeadlineRow({
       >
         <Card style={styles.card}>
           <Touchable
-            onPress={onOpen}
+            onPressIn={() => (hasSwipedRef.current = false)}
+            // The row follows the pointer, so the release that ends a swipe is still inside it.
+            onPress={() => {
+              if (!hasSwipedRef.current) onOpen();
+            }}
             accessibilityActions={[{ name: 'delete', label: t('deadlines.deletion.action') }]}
             onAccessibilityAction={onRequestDeletion}
             style={styles.summary}

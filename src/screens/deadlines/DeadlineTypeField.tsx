@@ -55,5 +55,5 @@ export function DeadlineTypeField({
 
 const styles = StyleSheet.create({
   options: { marginBottom: spacing.xs },
-  option: { minWidth: 104, paddingHorizontal: 0 },
+  option: { minWidth: '31%', paddingHorizontal: 0 },
 });

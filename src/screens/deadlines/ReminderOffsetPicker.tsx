@@ -49,5 +49,5 @@ export function ReminderOffsetPicker({
 
 const styles = StyleSheet.create({
   options: { marginVertical: spacing.xs },
-  option: { minWidth: '22%' },
+  option: { minWidth: '22%', paddingHorizontal: 2 },
 });

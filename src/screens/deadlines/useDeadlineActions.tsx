@@ -52,15 +52,12 @@ export function useDeadlineActions(onFinish?: () => void): DeadlineActions {
     updateDeadline.mutate(
       { ...deadline, completedAt: null },
       {
-        onSuccess: () =>
-          finishAction(t('deadlines.completion.reopened', { title: deadline.title })),
+        onSuccess: () => finishAction(t('deadlines.completion.reopened')),
       },
     );
 
   const finishCompletion = (deadline: Deadline): void =>
-    finishAction(t('deadlines.completion.completed', { title: deadline.title }), () =>
-      reopenDeadline(deadline),
-    );
+    finishAction(t('deadlines.completion.completed'), () => reopenDeadline(deadline));
 
   const completeDeadline = (deadline: Deadline): void => {
     const now = new Date();

@@ -1,0 +1,94 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  expectScheduledReminders,
+  openDeadlines,
+  proWithNotifications,
+  setSwitch,
+  setUpFixedDate,
+} from '../../../test/deadlineScreens';
+import { seedEnabledNotifications } from '../../../test/factories/deadlines';
+import { openTab, pressButton, setAppState } from '../../../test/renderApp';
+
+setUpFixedDate();
+
+describe('permission', () => {
+  test("a free user's switch opens the Paywall without a prompt", async () => {
+    const { push } = await openDeadlines();
+    await openTab('Settings');
+    await setSwitch('Notifications', true);
+    await screen.findByRole('button', { name: 'Close' });
+    expect(push.promptCount).toBe(0);
+  });
+
+  test('a Pro user is prompted only on turning notifications on', async () => {
+    const services = await openDeadlines([{ reminderOffsetsDays: [7] }], {
+      purchases: ['monitorPro'],
+    });
+    await screen.findByText('Notifications are off');
+    expect(services.push.promptCount).toBe(0);
+    await pressButton('Turn on notifications');
+    await expectScheduledReminders(services, [{ offsetDays: 7 }]);
+    expect(services.push.promptCount).toBe(1);
+  });
+
+  test('a refusal shows a banner that opens the system settings', async () => {
+    const { push } = await openDeadlines([], { purchases: ['monitorPro'] });
+    push.promptAnswer = 'denied';
+    await openTab('Settings');
+    await setSwitch('Notifications', true);
+    await pressButton('Open system settings');
+    expect(push.systemSettingsOpenCount).toBe(1);
+  });
+
+  test('a grant in the system settings takes effect on return to the app', async () => {
+    const services = await openDeadlines([{ reminderOffsetsDays: [7] }], {
+      purchases: ['monitorPro'],
+      storage: seedEnabledNotifications('denied'),
+    });
+    await screen.findByText('Your phone is blocking notifications');
+    setAppState('background');
+    await services.push.setPermission('granted');
+    setAppState('active');
+    await expectScheduledReminders(services, [{ offsetDays: 7 }]);
+    expect(screen.queryByText('Your phone is blocking notifications')).not.toBeOnTheScreen();
+  });
+
+  test('preferences restored to a new phone lead to the prompt, not the system settings', async () => {
+    const services = await openDeadlines([{ reminderOffsetsDays: [7] }], {
+      purchases: ['monitorPro'],
+      storage: seedEnabledNotifications('undetermined'),
+    });
+    await pressButton('Allow notifications');
+    await expectScheduledReminders(services, [{ offsetDays: 7 }]);
+  });
+});
+
+describe('reminder preferences', () => {
+  test('daytime quiet hours move a scheduled reminder to their end', async () => {
+    const services = await openDeadlines(
+      [{ dueDate: '2027-06-15', reminderOffsetsDays: [7] }],
+      proWithNotifications,
+    );
+    await openTab('Settings');
+    await pressButton(/Reminder preferences/);
+    await setSwitch('Use quiet hours', true);
+    await pressButton(/End time/);
+    fireEvent.press(screen.getByRole('radio', { name: '4 PM' }));
+    await expectScheduledReminders(services, [
+      { triggerAt: new Date(2027, 5, 8, 16).toISOString() },
+    ]);
+  });
+
+  test('a new deadline starts with the default reminder days', async () => {
+    await openDeadlines([], proWithNotifications);
+    await openTab('Settings');
+    await pressButton(/Reminder preferences/);
+    fireEvent.press(await screen.findByRole('checkbox', { name: 'Same day' }));
+    await screen.findByRole('checkbox', { name: 'Same day', checked: true });
+    await pressButton('Back');
+    await openTab('Deadlines');
+    await pressButton('Add deadline');
+    expect(await screen.findByRole('checkbox', { name: 'Same day' })).toBeChecked();
+  });
+});
