@@ -12,6 +12,7 @@ test('after 5 wrong attempts in one category, Weak Topics lists that category', 
     await pressButton('Next question');
   }
   await pressButton('Close');
+  await pressButton('Back');
   await pressButton(/Weak Topics/);
   expect(await screen.findByRole('heading', { name: 'Accessibility' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Practice/ })).toHaveAccessibleName(

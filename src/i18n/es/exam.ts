@@ -34,7 +34,7 @@ export const exam: Translation<typeof english> = {
     datePickerTitle: 'Fecha de su examen',
     removeDate: 'Quitar la fecha de mi examen',
     daysLeft_one: 'Falta {{count}} día',
-    daysLeft_other: 'Faltan {{count}} días',
+    daysLeft_other: 'Faltan {{count}}\u00A0días',
     examToday: 'Hoy es el día',
     datePassed: 'La fecha de su examen ya pasó',
     accuracy: 'Aciertos en total',
@@ -55,7 +55,7 @@ export const exam: Translation<typeof english> = {
   },
   recommendation: {
     title: 'Su próximo paso',
-    weakTopic: 'Su tema más débil, con {{percentage}}%',
+    weakTopic: 'Su tema más débil: {{percentage}}%',
     newTopic_one: '{{count}} pregunta que no ha visto',
     newTopic_other: '{{count}} preguntas que no ha visto',
     mockExam: 'Ya practicó todos los temas',
@@ -114,7 +114,7 @@ export const exam: Translation<typeof english> = {
     resume: 'Continuar simulacro',
     unfinished: 'Simulacro en curso',
     unfinishedDetail:
-      'Respondió {{part}} de {{total}} y tiene {{minutes}} min. Continúe antes del {{date}} ({{time}}).',
+      'Respondió {{part}} de {{total}} y tiene {{minutes}}\u00A0min. Continúe antes del {{date}} ({{time}}).',
     restart: {
       action: 'Empezar uno nuevo',
       title: '¿Empezar otro simulacro?',
@@ -225,7 +225,7 @@ export const exam: Translation<typeof english> = {
     title: 'Temas débiles',
     introduction:
       'Temas con menos de {{percentage}}% tras {{count}} respuestas o más. El más débil va primero.',
-    detail: '{{part}} de {{total}} respuestas correctas',
+    detail: '{{part}} de {{total}} correctas',
     practice: 'Practicar {{topic}}',
     tooFewAnswers: {
       title: 'Aún faltan respuestas',
