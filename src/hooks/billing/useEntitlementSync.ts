@@ -16,8 +16,8 @@ import {
 } from '../../domain/billing/entitlements';
 import { verifyEvidence } from '../../services/api/entitlementsApi';
 import { storedEntitlements } from '../../services/storage/storedEntitlements';
+import { readStoredValue } from '../../services/storage/storedValue';
 import { useUpdateStoredValue } from '../useStoredValue';
-import { useEntitlements } from './useEntitlements';
 
 const SYNC_QUERY_KEY = ['entitlementSync'];
 const RETRY_INTERVAL_MS = 30_000;
@@ -31,8 +31,7 @@ interface SyncResult {
 
 /** Reads the store, has the server verify its evidence, and saves the result in the cache. */
 function useSyncQueryOptions(): UseQueryOptions<SyncResult> {
-  const { api, billing } = useServices();
-  const { monitorPro, examUnlock } = useEntitlements();
+  const { api, billing, storage } = useServices();
   const { mutateAsync: saveGrant } = useUpdateStoredValue(storedEntitlements, grantFeatures);
   const { mutateAsync: saveEntitlements } = useUpdateStoredValue(
     storedEntitlements,
@@ -43,6 +42,7 @@ function useSyncQueryOptions(): UseQueryOptions<SyncResult> {
     queryKey: SYNC_QUERY_KEY,
     queryFn: async ({ client, signal }) => {
       const store = await billing.getEntitlements();
+      const { monitorPro, examUnlock } = await readStoredValue(storage, storedEntitlements);
       const hasPurchases = store.evidence.length > 0 || monitorPro || examUnlock;
       if (!hasPurchases || signal.aborted) return { store, verification: null, needsRetry: false };
 

@@ -1,7 +1,7 @@
 export const billing = {
   title: 'Upgrade',
   soldSeparately: 'Sold separately',
-  freeFeatures: 'Manual checks, saved deadlines and the exam preview stay free.',
+  freeFeatures: 'Manual checks and saved deadlines stay free.',
   terms: 'Terms',
   privacy: 'Privacy',
   stores: { appStore: 'the App Store', googlePlay: 'Google Play' },
@@ -63,7 +63,7 @@ export const billing = {
     paidOnce: 'Paid once. Nothing renews.',
   },
   manage: 'Manage subscription',
-  manageDescription: 'See billing details or cancel in {{store}}.',
+  manageDescription: 'Review or cancel in {{store}}.',
   priceLoading: 'Loading the price…',
   priceUnavailable: 'The price is not available right now.',
   offline: {

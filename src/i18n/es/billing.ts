@@ -4,8 +4,7 @@ import type { Translation } from '../translation';
 export const billing: Translation<typeof english> = {
   title: 'Planes',
   soldSeparately: 'Se vende por separado',
-  freeFeatures:
-    'Las consultas manuales, los plazos guardados y la muestra del examen siguen siendo gratis.',
+  freeFeatures: 'Las consultas manuales y los plazos guardados siguen siendo gratis.',
   terms: 'Términos',
   privacy: 'Privacidad',
   stores: { appStore: 'App Store', googlePlay: 'Google Play' },
@@ -41,7 +40,7 @@ export const billing: Translation<typeof english> = {
       period: 'al mes',
       price: '{{price}} al mes',
     },
-    yearlyWithSaving: 'Anual · ahorre {{percent}}%',
+    yearlyWithSaving: 'Anual · -{{percent}}%',
   },
   subscribe: 'Suscribirse por {{price}}',
   startTrial: {

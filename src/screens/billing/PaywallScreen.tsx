@@ -75,16 +75,20 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         <Offer feature={otherFeature} variant="secondary" purchase={purchase} />
       </FeatureCard>
       <Column justify="flex-end" style={styles.footer}>
-        <Row wrap justify="center" style={styles.links}>
-          <RestoreButton disabled={purchase.isPending} />
-          {(['terms', 'privacy'] as const).map((document) => (
-            <Button
-              key={document}
-              variant="text"
-              label={t(`billing.${document}`)}
-              onPress={() => navigation.navigate('Legal', { document })}
-            />
-          ))}
+        <Row wrap gap="none" justify="center">
+          <Row style={styles.links}>
+            <RestoreButton disabled={purchase.isPending} />
+          </Row>
+          <Row wrap gap="xl" style={styles.links}>
+            {(['terms', 'privacy'] as const).map((document) => (
+              <Button
+                key={document}
+                variant="text"
+                label={t(`billing.${document}`)}
+                onPress={() => navigation.navigate('Legal', { document })}
+              />
+            ))}
+          </Row>
         </Row>
         <Text variant="caption" color="onSurfaceVariant" align="center">
           {t('billing.freeFeatures')}
@@ -98,5 +102,5 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
 const styles = StyleSheet.create({
   featureCard: { gap: spacing.md },
   footer: { flexGrow: 1 },
-  links: { columnGap: spacing.xl, rowGap: 0 },
+  links: { maxWidth: '100%', paddingHorizontal: spacing.md },
 });

@@ -49,4 +49,4 @@ export function PlanPicker({ catalog, selectedPlanId, onSelect }: PlanPickerProp
 }
 
 // The cards size to their text, so they stack when large text leaves no room for both.
-const styles = StyleSheet.create({ plan: { flexGrow: 1, minWidth: '38%' } });
+const styles = StyleSheet.create({ plan: { flexGrow: 1, minWidth: '47%' } });

@@ -1,0 +1,36 @@
+import type { AppPage } from '../AppPage';
+import { expect, test } from '../fixtures';
+
+/** Sends no evidence, so the answer holds only what the app has proved before. */
+async function fetchServerEntitlements(app: AppPage): Promise<unknown> {
+  const { deviceId, deviceSecret } = await app.getCredential();
+  const response = await app.sendServerRequest('PUT', '/entitlements/refresh', {
+    data: { evidence: [] },
+    headers: { 'X-Device-Id': deviceId, Authorization: `Bearer ${deviceSecret}` },
+  });
+  return response.json();
+}
+
+test("buying Pro from Monitor's locked card entitles the device on the server", async ({ app }) => {
+  await app.launch();
+
+  await app.pressButton('See Rooflight Pro');
+  await app.pressButton('Start 7-day free trial');
+  await app.pressButton('Turn on reminders and alerts');
+
+  await expect(app.page.getByRole('heading', { name: 'Monitor', exact: true })).toBeVisible();
+  await expect(app.getText('See Rooflight Pro')).toBeHidden();
+  await expect
+    .poll(() => fetchServerEntitlements(app))
+    .toMatchObject({ monitorPro: true, trialActive: true, examUnlock: false });
+});
+
+test('an expired subscription locks Pro in the app and on the server', async ({ app }) => {
+  await app.launch({ purchases: ['monitorPro', 'examUnlock'] });
+  await expect.poll(() => fetchServerEntitlements(app)).toMatchObject({ monitorPro: true });
+
+  await app.runDevAction('Expire Pro');
+
+  await expect(app.getText('See Rooflight Pro')).toBeVisible();
+  expect(await fetchServerEntitlements(app)).toMatchObject({ monitorPro: false, examUnlock: true });
+});
