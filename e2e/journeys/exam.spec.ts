@@ -32,16 +32,17 @@ test('a candidate buys the unlock, takes a mock exam across a reload, and review
 
   await test.step('resume on the same question after a reload', async () => {
     await app.pressButton(/^Flag$/);
-    const question = await getDisplayedQuestion(page);
-    // The timer's next value shows that the page has had time to commit the last write.
-    const timer = page.getByRole('timer');
-    await expect(timer).not.toHaveText((await timer.textContent())!);
+    const question = await answerQuestion(page, 'correct');
+    // Exam Home, under this screen, reads the count from the database once the write is committed.
+    await expect(page.getByText('41 of 80 answered')).toBeAttached();
     await page.reload();
     await app.pressButton('Resume mock exam');
     expect(await getDisplayedQuestion(page)).toBe(question);
+    await expect(page.getByRole('radio').nth(question.correctIndex)).toBeChecked();
+    await app.pressButton(/^Next$/);
   });
 
-  await test.step('answer the second half', () => answerQuestions(41, 80));
+  await test.step('answer the second half', () => answerQuestions(42, 80));
 
   await test.step('submit', async () => {
     await expect(

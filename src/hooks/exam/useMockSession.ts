@@ -70,13 +70,13 @@ export function useStartMock(): UseMutationResult<void, Error, void> {
   });
 }
 
+/**
+ * Invalidates no query, since a read would delay the next save in the database's queue. The
+ * checkpoints of `useMockTimer` refresh `useUnfinishedMock`.
+ */
 export function useSaveMockProgress(): UseMutationResult<void, Error, MockSession> {
   const { database } = useServices();
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationFn: (session) => updateMockSession(database, session),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: examQueryKeys.unfinishedMock }),
-  });
+  return useMutation({ mutationFn: (session) => updateMockSession(database, session) });
 }
 
 export function useSubmitMock(): UseMutationResult<void, Error, MockSession> {

@@ -67,7 +67,7 @@ export const exam: Translation<typeof english> = {
     allTopicsHint: 'Primero las que falló, luego las nuevas',
     chooseTopic: 'Elija un tema',
     seen: '{{part}} de {{total}} vistas',
-    accuracy: '{{percentage}}% de aciertos',
+    accuracy: 'acertó\u00A0{{percentage}}%',
     freeCount_one: '{{count}} pregunta gratis',
     freeCount_other: '{{count}} preguntas gratis',
     next: 'Siguiente pregunta',
