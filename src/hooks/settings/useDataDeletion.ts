@@ -13,6 +13,9 @@ import { deleteLocalData, storedDeletionRequest } from '../../services/deleteLoc
 import { useStoredValue, useUpdateStoredValue } from '../useStoredValue';
 import { pendingDeletionsQueryKey } from './usePendingDeletionSync';
 
+// Clears the accept button of the disclaimer, which is the next screen.
+const TOAST_EXTRA_OFFSET = 80;
+
 /** While the data is true, `DataDeletionScreen` replaces every other screen and background task. */
 export function useDeletionRequestQuery(): UseQueryResult<boolean> {
   return useStoredValue(storedDeletionRequest);
@@ -37,7 +40,7 @@ export function useDeleteLocalData(): UseMutationResult<void, Error, void> {
     onSuccess: () => {
       queryClient.getMutationCache().clear();
       void queryClient.resetQueries();
-      showToast({ message: t('settings.deletion.done') });
+      showToast({ message: t('settings.deletion.done'), extraBottomOffset: TOAST_EXTRA_OFFSET });
     },
     onError: () => void queryClient.invalidateQueries({ queryKey: pendingDeletionsQueryKey }),
   });

@@ -99,7 +99,7 @@ export const legal = {
       },
       deletion: {
         title: 'Deleting your data',
-        body: 'You can withdraw your consent at any time with “Delete all my data” in Settings. It erases your phone’s data at once, and our server’s as soon as the app is open with a connection. Uninstalling the app does not erase the server’s data, and neither one cancels a subscription.',
+        body: 'You can withdraw your consent at any time with “Delete all my data” in Settings. It erases Rooflight’s data from your phone at once, and from our server as soon as the app is open with a connection. Uninstalling the app does not erase the server’s data, and neither one cancels a subscription.',
       },
     },
   },

@@ -34,9 +34,9 @@ export const settings = {
     message:
       'This erases your profile, results, alerts, deadlines, reminders and exam progress, and what our server holds for this phone. It cannot be undone.',
     offline:
-      'You are offline. This phone is erased now, and our server the next time you open Rooflight with a connection.',
+      'You are offline. Your data is deleted from this phone now, and from our server the next time you open Rooflight with a connection.',
     subscription:
-      'This does not cancel a subscription. Cancel it in {{store}}. You keep what you bought.',
+      'This does not cancel a subscription. Cancel it in {{store}}. You keep your purchases.',
     confirm: 'Delete everything',
     running: { title: 'Deleting your data', message: 'This takes only a moment.' },
     failed: {

@@ -1,5 +1,6 @@
 export const support = {
   title: 'Report a problem',
+  screenTitle: 'Help and support',
   commonQuestionsTitle: 'Common questions',
   commonQuestions: {
     recordNotFound: {
@@ -18,7 +19,7 @@ export const support = {
         'In Settings, tap Manage subscription and cancel in the store. Deleting the app or your data does not cancel it. Refunds also go through the store.',
     },
     restoration: {
-      question: 'How do I get my purchases back?',
+      question: 'How do I restore my purchases?',
       answer:
         'In Settings, tap Restore purchases, with the store account that you bought them with. Purchases do not move between iPhone and Android.',
     },

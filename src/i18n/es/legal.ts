@@ -102,7 +102,7 @@ export const legal: Translation<typeof english> = {
       },
       deletion: {
         title: 'Cómo eliminar sus datos',
-        body: 'Puede retirar su consentimiento cuando quiera con “Eliminar todos mis datos” en Ajustes. Los datos de su teléfono se borran de inmediato, y los de nuestro servidor en cuanto la app esté abierta con conexión. Desinstalar la app no borra los datos del servidor, y ninguna de las dos cosas cancela una suscripción.',
+        body: 'Puede retirar su consentimiento cuando quiera con “Eliminar todos mis datos” en Ajustes. Sus datos de Rooflight se borran de inmediato de su teléfono, y de nuestro servidor en cuanto la app esté abierta con conexión. Desinstalar la app no borra los datos del servidor, y ninguna de las dos cosas cancela una suscripción.',
       },
     },
   },

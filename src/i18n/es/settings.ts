@@ -38,10 +38,10 @@ export const settings: Translation<typeof english> = {
     message:
       'Se borran su perfil, resultados, alertas, plazos, recordatorios y progreso del examen, y lo que nuestro servidor guarda de este teléfono. No se puede deshacer.',
     offline:
-      'No tiene conexión. Los datos del teléfono se borran ahora, y los del servidor cuando abra Rooflight con conexión.',
+      'No tiene conexión. Sus datos se eliminan ahora de este teléfono, y del servidor cuando abra Rooflight con conexión.',
     subscription:
       'Esto no cancela una suscripción. Cancélela en {{store}}. Usted conserva sus compras.',
-    confirm: 'Eliminar todo',
+    confirm: 'Sí, eliminar todo',
     running: { title: 'Eliminando sus datos', message: 'Solo toma un momento.' },
     failed: {
       title: 'Faltan datos por eliminar',

@@ -3,6 +3,7 @@ import type { Translation } from '../translation';
 
 export const support: Translation<typeof english> = {
   title: 'Reportar un problema',
+  screenTitle: 'Ayuda y soporte',
   commonQuestionsTitle: 'Preguntas frecuentes',
   commonQuestions: {
     recordNotFound: {

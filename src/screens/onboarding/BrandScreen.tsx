@@ -17,7 +17,7 @@ function BrandHeader(): ReactElement {
   const { t } = useTranslation();
   const isCompact = useWindowDimensions().height < FULL_HEADER_MIN_WINDOW_HEIGHT;
   return (
-    <Column align="center" style={styles.header}>
+    <Column align="center" style={isCompact ? styles.compactHeader : styles.header}>
       <Column align="center" style={isCompact && styles.compactBrand}>
         <Logo size={isCompact ? 44 : 88} />
         <Text
@@ -65,7 +65,8 @@ export function BrandScreen({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  header: { padding: spacing.screen, paddingTop: spacing.md },
+  header: { padding: spacing.xl, paddingBottom: spacing.xxl },
+  compactHeader: { padding: spacing.lg, paddingTop: spacing.sm },
   compactBrand: { flexDirection: 'row', gap: spacing.sm },
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },

@@ -25,7 +25,7 @@ export function DisclaimerScreen({
   const { t } = useTranslation();
   return (
     <BrandScreen>
-      <Column gap="md" style={styles.statements}>
+      <Column gap="screen" style={styles.statements}>
         <Text role="heading" variant="heading">
           {t('onboarding.disclaimer.title')}
         </Text>
@@ -39,7 +39,7 @@ export function DisclaimerScreen({
           </Row>
         ))}
       </Column>
-      <Text variant="caption" color="onSurfaceVariant" align="center">
+      <Text variant="caption" align="center">
         {t('onboarding.disclaimer.confirmation')}
       </Text>
       <Column gap="xs" style={styles.actions}>
@@ -66,7 +66,7 @@ export function DisclaimerScreen({
 }
 
 const styles = StyleSheet.create({
-  statements: { flexGrow: 1, marginTop: spacing.xs },
+  statements: { flexGrow: 1, marginVertical: spacing.xs },
   // The links' touch targets already hold the bottom margin.
   actions: { marginBottom: -spacing.lg },
   link: { paddingHorizontal: spacing.md },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -21,14 +22,15 @@ export function ProfileSetupScreen({ route }: OnboardingScreenProps<'ProfileSetu
   const { mode } = route.params;
   const { isDirty } = form.formState;
 
-  const submitForm = form.handleSubmit((inputs) =>
+  const submitForm = form.handleSubmit((inputs) => {
+    Keyboard.dismiss();
     completeOnboarding.mutate({
       ...route.params,
       ...parseIdentifiers(inputs),
       language,
       examDate: null,
-    }),
-  );
+    });
+  });
 
   return (
     <Screen

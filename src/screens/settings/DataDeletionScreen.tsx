@@ -12,7 +12,7 @@ export function DataDeletionScreen(): ReactElement {
   useEffect(() => deleteLocalData(), [deleteLocalData]);
 
   return (
-    <Screen title={t('settings.deletion.title')} kind="tab">
+    <Screen title={t('common.tabs.Settings')} kind="tab">
       {isError ? (
         <StateMessage
           icon="alert-circle-outline"

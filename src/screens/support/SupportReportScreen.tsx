@@ -71,7 +71,7 @@ function ReportForm({ savedDraft, emptyDraft }: ReportFormProps): ReactElement {
 
   return (
     <Screen
-      title={t('support.title')}
+      title={t('support.screenTitle')}
       footer={
         <SendFooter
           error={sendReport.error}
@@ -105,7 +105,7 @@ export function SupportReportScreen({ route }: ScreenProps<'SupportReport'>): Re
   const draftQuery = useReportDraftQuery();
   if (draftQuery.data === undefined) {
     return (
-      <Screen title={t('support.title')}>
+      <Screen title={t('support.screenTitle')}>
         <QueryFallback queries={[draftQuery]} />
       </Screen>
     );

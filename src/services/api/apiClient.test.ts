@@ -38,6 +38,16 @@ test('concurrent rejections register one new device id', async () => {
   expect(onRegister).toHaveBeenCalledTimes(1);
 });
 
+test('a rejected credential is replaced while another caller is reading it', async () => {
+  const { api } = createTestServices();
+  const rejectedCredential = await api.getCredential();
+  const [, credential] = await Promise.all([
+    api.getCredential(),
+    api.getCredential(rejectedCredential),
+  ]);
+  expect(credential).not.toEqual(rejectedCredential);
+});
+
 test("a proxy's 401 page keeps the credential", async () => {
   const { api, memoryApi } = createTestServices();
   const credential = await api.getCredential();
@@ -63,4 +73,32 @@ test('a request is aborted after 10 seconds', async () => {
   const outcome = sendRequest(api).catch((error: unknown) => error);
   await jest.advanceTimersByTimeAsync(10_000);
   expect(await outcome).toMatchObject({ code: 'unreachable' });
+});
+
+test('a suspension aborts a request in flight', async () => {
+  const { api, memoryApi } = createTestServices();
+  await api.getCredential();
+  const fetch = jest.spyOn(memoryApi, 'fetch').mockImplementationOnce(async () => {
+    await api.suspendRequests();
+    return new Response('{}');
+  });
+  await expect(sendRequest(api)).rejects.toMatchObject({ code: 'unreachable' });
+  expect(fetch.mock.lastCall?.[1].aborted).toBe(true);
+});
+
+test('a registration that is answered during a suspension stores no credential', async () => {
+  const { api, memoryApi, secureStorage } = createTestServices();
+  jest.spyOn(memoryApi, 'fetch').mockImplementationOnce(() => {
+    void api.suspendRequests();
+    return Promise.resolve(new Response('{"deviceSecret":"secret"}'));
+  });
+  await expect(api.getCredential()).rejects.toMatchObject({ code: 'unreachable' });
+  expect(await secureStorage.getAllKeys()).toEqual([]);
+});
+
+test('a suspended client sends no request', async () => {
+  const { api, memoryApi } = createTestServices();
+  await api.suspendRequests();
+  await expect(sendRequest(api)).rejects.toMatchObject({ code: 'unreachable' });
+  expect(memoryApi.getRequests('POST /devices')).toEqual([]);
 });

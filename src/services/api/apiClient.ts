@@ -94,7 +94,7 @@ export class ApiClient {
    * Returns the stored credential, or registers a new device id when it is missing or equals
    * `rejectedCredential`. Concurrent callers share one registration.
    */
-  getCredential(rejectedCredential?: DeviceCredential): Promise<DeviceCredential> {
+  async getCredential(rejectedCredential?: DeviceCredential): Promise<DeviceCredential> {
     this.pendingCredential ??= readStoredValue(this.secureStorage, storedCredential)
       .then((credential) =>
         credential && credential.deviceId !== rejectedCredential?.deviceId
@@ -105,7 +105,10 @@ export class ApiClient {
         this.pendingCredential = null;
         if (this.isSuspended) throw createSuspensionError();
       });
-    return this.pendingCredential;
+    const credential = await this.pendingCredential;
+    // The shared read may have been started by a caller that did not know of the rejection.
+    const isRejected = credential.deviceId === rejectedCredential?.deviceId;
+    return isRejected ? this.getCredential(rejectedCredential) : credential;
   }
 
   /**

@@ -7,8 +7,7 @@ function buildFormData({ topic, message, replyAddress, details }: SupportReport)
   formData.append('message', message);
   if (replyAddress !== null) formData.append('replyAddress', replyAddress);
   if (details !== null) {
-    // Expo's `append` assigns the file name to the part, and a React Native `File` has no setter
-    // for it. Expo's `fetch` rejects React Native's `{ uri }` parts.
+    // On a phone `fetch` is Expo's, which encodes a `Blob` and rejects a `{ uri }` part.
     formData.append('details', new Blob([details], { type: 'text/plain' }), DETAILS_FILE_NAME);
   }
   return formData;

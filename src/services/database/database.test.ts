@@ -45,3 +45,12 @@ test('deleteAllRows empties tables that reference each other', async () => {
     await database.getAllAsync('SELECT * FROM parents UNION SELECT * FROM children', []),
   ).toEqual([]);
 });
+
+test('writes are rejected between suspendWrites and resumeWrites', async () => {
+  const database = new Database(openTestConnection, [createNotes]);
+  database.suspendWrites();
+  await expect(database.runAsync(insertNote, ['first'])).rejects.toThrow('suspended');
+  await expect(database.runTransaction(() => Promise.resolve())).rejects.toThrow('suspended');
+  database.resumeWrites();
+  await expect(database.runAsync(insertNote, ['second'])).resolves.toEqual({ changes: 1 });
+});
