@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { questionBank } from '../../src/content/questionBank';
 import { drawMockQuestions } from '../../src/domain/exam/mockDraw';
 import { MOCK_DURATION_MS } from '../../src/domain/exam/mockSession';
-import { restartApp } from '../../test/renderApp';
 import { deviceServices } from '../devEnvironment';
 import { seedMockHistory, seedMockSession } from '../sampleExamProgress';
 import { useDevMenu } from './DevMenuContext';

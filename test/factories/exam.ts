@@ -1,6 +1,5 @@
 import range from 'lodash/range';
 
-import { Text } from '../../src/components/Text';
 import { questionBank } from '../../src/content/questionBank';
 import type { QuestionStatistics } from '../../src/domain/exam/progress';
 import type { Category, Question } from '../../src/domain/exam/question';

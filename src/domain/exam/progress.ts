@@ -2,7 +2,7 @@ import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
-import { categories, type Category, type Question } from './question';
+import { categories, type Question } from './question';
 import { getPercentage, isPassingScore, type CategoryScore, type Score } from './score';
 
 export const WEAK_TOPIC_MIN_ATTEMPT_COUNT = 5;

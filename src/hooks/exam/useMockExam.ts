@@ -8,7 +8,7 @@ import type { Question } from '../../domain/exam/question';
 import { useSaveMockProgress, useSubmitMock } from './useMockSession';
 import { useMockTimer } from './useMockTimer';
 
-export interface MockExam {
+interface MockExam {
   session: MockSession;
   question: Question;
   isTimeUp: boolean;
