@@ -14,12 +14,12 @@ async function fetchServerEntitlements(app: AppPage): Promise<unknown> {
 test("buying Pro from Monitor's locked card entitles the device on the server", async ({ app }) => {
   await app.launch();
 
-  await app.pressButton('See Rooflight Pro');
+  await app.pressButton('Automatic daily checks');
   await app.pressButton('Start 7-day free trial');
   await app.pressButton('Turn on reminders and alerts');
 
   await expect(app.page.getByRole('heading', { name: 'Monitor', exact: true })).toBeVisible();
-  await expect(app.getText('See Rooflight Pro')).toBeHidden();
+  await expect(app.getText('Automatic daily checks')).toBeHidden();
   await expect
     .poll(() => fetchServerEntitlements(app))
     .toMatchObject({ monitorPro: true, trialActive: true, examUnlock: false });
@@ -31,6 +31,6 @@ test('an expired subscription locks Pro in the app and on the server', async ({ 
 
   await app.runDevAction('Expire Pro');
 
-  await expect(app.getText('See Rooflight Pro')).toBeVisible();
+  await expect(app.getText('Automatic daily checks')).toBeVisible();
   expect(await fetchServerEntitlements(app)).toMatchObject({ monitorPro: false, examUnlock: true });
 });
