@@ -57,13 +57,14 @@ export function buildCheckStates(
   const buildState = <Kind extends CheckKind>(kind: Kind): CheckState<Kind> => {
     const result = results[kind];
     const attempt = lastAttempts[kind];
+    const checkedAtAfterAttempt = attempt?.unsavedResult?.checkedAt ?? attempt?.previousCheckedAt;
     return {
       kind,
       request: requests.find((request) => request.kind === kind),
       result,
       findings: result ? listFindings(result, results, now) : [],
       isChecking: attempt?.isPending ?? false,
-      failure: attempt && attempt.previousCheckedAt === result?.checkedAt ? attempt.failure : null,
+      failure: attempt && checkedAtAfterAttempt === result?.checkedAt ? attempt.failure : null,
     };
   };
   return {

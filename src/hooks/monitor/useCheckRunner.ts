@@ -9,21 +9,27 @@ import type { CheckRequest } from '../../domain/monitor/checks';
 import type { CheckState } from '../../domain/monitor/checkState';
 import { startCooldown } from '../../services/database/checkCooldowns';
 import { useIsOnline } from '../useIsOnline';
+import { useAnnouncement } from './useAnnouncement';
 import { useSendCheck } from './useCheckAttempts';
 
+type Trigger = 'button' | 'pull';
+
 export interface CheckRunner {
+  /** What started the run that is in progress. */
+  activeTrigger: Trigger | null;
   buttonProps: { disabled: boolean; loading: boolean; onPress: () => void };
   refresh: { refreshing: boolean; onRefresh: () => void };
 }
 
-/** Runs `checks` together. A toast reports the cooldown when it blocks all of them. */
-export function useCheckRunner(checks: readonly CheckState[]): CheckRunner {
+/** Runs `checks` together, then announces `outcomeText`, or the cooldown if it blocked them all. */
+export function useCheckRunner(checks: readonly CheckState[], outcomeText: string): CheckRunner {
   const { t } = useTranslation();
   const { database } = useServices();
   const showToast = useToast();
   const isOnline = useIsOnline();
   const { mutateAsync: sendCheck } = useSendCheck();
-  const [refreshing, setRefreshing] = useState(false);
+  const announceOutcome = useAnnouncement(outcomeText);
+  const [activeTrigger, setActiveTrigger] = useState<Trigger | null>(null);
 
   /** Resolves with the remaining seconds of the cooldown that blocked the check, else 0. */
   async function runCheck(request: CheckRequest, previousCheckedAt?: string): Promise<number> {
@@ -38,31 +44,26 @@ export function useCheckRunner(checks: readonly CheckState[]): CheckRunner {
     }
   }
 
-  async function runChecks(): Promise<void> {
-    if (!isOnline) return;
-    void impactAsync(ImpactFeedbackStyle.Light);
-    const cooldowns = await Promise.all(
-      checks.flatMap(({ request, result }) =>
-        request ? [runCheck(request, result?.checkedAt)] : [],
-      ),
+  async function runChecks(trigger: Trigger): Promise<void> {
+    const pendingCooldowns = checks.flatMap(({ request, result }) =>
+      request && isOnline ? [runCheck(request, result?.checkedAt)] : [],
     );
-    if (cooldowns.length > 0 && !cooldowns.includes(0)) {
-      showToast({ message: t('monitor.cooldown', { seconds: Math.min(...cooldowns) }) });
-    }
+    if (pendingCooldowns.length === 0) return;
+    void impactAsync(ImpactFeedbackStyle.Light);
+    setActiveTrigger(trigger);
+    const seconds = Math.min(...(await Promise.all(pendingCooldowns)));
+    setActiveTrigger(null);
+    if (seconds > 0) showToast({ message: t('monitor.cooldown', { seconds }) });
+    else announceOutcome();
   }
 
   return {
+    activeTrigger,
     buttonProps: {
       disabled: !isOnline,
-      loading: checks.some(({ isChecking }) => isChecking),
-      onPress: () => void runChecks(),
+      loading: activeTrigger !== null || checks.some(({ isChecking }) => isChecking),
+      onPress: () => void runChecks('button'),
     },
-    refresh: {
-      refreshing,
-      onRefresh: () => {
-        setRefreshing(true);
-        void runChecks().finally(() => setRefreshing(false));
-      },
-    },
+    refresh: { refreshing: activeTrigger === 'pull', onRefresh: () => void runChecks('pull') },
   };
 }

@@ -60,7 +60,7 @@ export const monitor: Translation<typeof english> = {
     issues_one: '{{count}} posible problema',
     issues_other: '{{count}} posibles problemas',
     setup: {
-      title: 'Sepa cómo está',
+      title: 'Conozca su situación',
       message: 'Agregue sus números para consultar gratis su licencia, su vehículo y sus multas.',
       action: 'Agregar sus números',
     },

@@ -22,7 +22,13 @@ import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { FailureBanner } from './CheckBanners';
 import { iconByKind, profileFieldByKind } from './checkKinds';
 import { openCheck } from './openCheck';
-import { describeRequest, explainBadge, getBadge, summarizeRecord } from './text/resultText';
+import {
+  describeOutcome,
+  describeRequest,
+  explainBadge,
+  getBadge,
+  summarizeRecord,
+} from './text/resultText';
 
 export function EmptyCheckCard({ kind }: { kind: CheckKind }): ReactElement {
   const { t } = useTranslation();
@@ -53,7 +59,7 @@ interface CheckCardProps {
 export function CheckCard({ check, request }: CheckCardProps): ReactElement {
   const navigation = useNavigation();
   const wording = useCheckWording();
-  const { buttonProps } = useCheckRunner([check]);
+  const { buttonProps } = useCheckRunner([check], describeOutcome(wording, check));
   const { t, formatRecentTime } = wording;
   const { kind, result, failure } = check;
   const title = t(`monitor.kinds.${kind}`);
@@ -112,5 +118,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingBottom: 2 },
   footer: { columnGap: spacing.sm },
   badge: { maxWidth: '100%' },
-  time: { paddingVertical: spacing.sm },
+  time: { flexGrow: 1, flexBasis: '50%', paddingVertical: spacing.sm },
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/Card';
@@ -75,7 +76,7 @@ function CheckContent({
     <>
       <ConnectionBanners check={check} />
       <HeroCard>
-        <Column gap="xs">
+        <Column gap="sm">
           <HeroTopRow plate={vehicle?.plate}>
             <HeroCaption>
               {vehicle
@@ -106,10 +107,17 @@ export function CheckNowButton({ runner }: { runner: CheckRunner }): ReactElemen
 export function CheckScreen(props: CheckScreenProps): ReactElement {
   const { t } = useTranslation();
   const { check, runner } = props;
+  const scrollViewRef = useRef<ScrollView>(null);
+  // The outcome appears at the top, and the button is within reach from any scroll position.
+  useEffect(() => {
+    if (runner.activeTrigger === 'button') scrollViewRef.current?.scrollTo({ y: 0 });
+  }, [runner.activeTrigger]);
+
   return (
     <Screen
       title={t(`monitor.screenTitles.${check.kind}`)}
       refresh={runner.refresh}
+      scrollViewRef={scrollViewRef}
       footer={check.request && <CheckNowButton runner={runner} />}
     >
       <CheckContent {...props} />

@@ -4,12 +4,12 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { checkKindsByMode } from '../../domain/monitor/checkRequests';
 import { useEntitlements } from '../../hooks/billing/useEntitlements';
-import { useCheckAnnouncement } from '../../hooks/monitor/useCheckAnnouncement';
 import { useCheckRunner } from '../../hooks/monitor/useCheckRunner';
 import { useCheckStates } from '../../hooks/monitor/useCheckStates';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useProfile } from '../../hooks/useProfile';
 import { AlertsButton } from '../alerts/AlertsButton';
+import { ApplicationChecklist } from './ApplicationChecklist';
 import { OfflineBanner } from './CheckBanners';
 import { CheckCard, EmptyCheckCard } from './CheckCard';
 import { DriverModeOffer } from './DriverModeOffer';
@@ -24,9 +24,8 @@ export function MonitorScreen(): ReactElement {
   const { monitorPro } = useEntitlements();
   const { checkStates, savedResultsQuery } = useCheckStates();
   const checks = checkKindsByMode[mode].map((kind) => checkStates[kind]);
-  const runner = useCheckRunner(checks);
-  useCheckAnnouncement(
-    runner.buttonProps.loading,
+  const runner = useCheckRunner(
+    checks,
     checks.map((check) => describeOutcome(wording, check)).join('\n'),
   );
 
@@ -49,6 +48,7 @@ export function MonitorScreen(): ReactElement {
               <EmptyCheckCard key={check.kind} kind={check.kind} />
             ),
           )}
+          {mode === 'candidate' && <ApplicationChecklist result={checkStates.application.result} />}
           <Footnote>{wording.t('monitor.disclaimers.tlc')}</Footnote>
           {!monitorPro && <LockedProCard />}
         </>

@@ -36,7 +36,7 @@ export function OverviewCard({ checks, runner }: OverviewCardProps): ReactElemen
   );
   return (
     <HeroCard>
-      <Column gap="xs">
+      <Column gap="sm">
         <HeroTopRow plate={isCandidate ? null : plateNumber}>
           {monitorPro && !needsSetup ? (
             <AutoCheckStatus />

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
 import { Column } from '../../components/Layout';
@@ -7,7 +7,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { StateMessage } from '../../components/StateMessage';
 import { spacing } from '../../constants/theme';
 import type { TicketsResult } from '../../domain/monitor/checks';
-import { isOutstanding } from '../../domain/monitor/ticketHistory';
+import { isOutstanding, type TrackedTicket } from '../../domain/monitor/ticketHistory';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useTrackedTickets } from '../../hooks/monitor/useSavedResults';
 import { useColors } from '../../hooks/useColors';
@@ -35,11 +35,16 @@ export function TicketList({ check, runner, result, plate }: TicketListProps): R
     const all = ticketsQuery.data ?? [];
     return { all, open: all.filter(isOutstanding) };
   }, [ticketsQuery.data]);
+  const listRef = useRef<FlatList<TrackedTicket>>(null);
+  useEffect(() => {
+    if (runner.activeTrigger === 'button') listRef.current?.scrollToOffset({ offset: 0 });
+  }, [runner.activeTrigger]);
   const { t } = wording;
   const isClear = check.findings.length === 0;
 
   return (
     <FlatList
+      ref={listRef}
       data={ticketsByFilter[filter]}
       keyExtractor={({ summonsNumber }) => summonsNumber}
       renderItem={({ item }) => <TicketRow ticket={item} wording={wording} />}

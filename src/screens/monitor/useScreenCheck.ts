@@ -2,7 +2,6 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { CheckKind, SavedResults } from '../../domain/monitor/checks';
 import type { CheckState } from '../../domain/monitor/checkState';
-import { useCheckAnnouncement } from '../../hooks/monitor/useCheckAnnouncement';
 import { useCheckRunner, type CheckRunner } from '../../hooks/monitor/useCheckRunner';
 import { useCheckStates } from '../../hooks/monitor/useCheckStates';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
@@ -14,12 +13,11 @@ export interface ScreenCheck<Kind extends CheckKind = CheckKind> {
   savedResultsQuery: UseQueryResult<SavedResults>;
 }
 
-/** Gives a screen the one check that it shows, and announces that check's outcome. */
+/** Gives a screen the one check that it shows. */
 export function useScreenCheck<Kind extends CheckKind>(kind: Kind): ScreenCheck<Kind> {
   const wording = useCheckWording();
   const { checkStates, savedResultsQuery } = useCheckStates();
   const check = checkStates[kind];
-  const runner = useCheckRunner([check]);
-  useCheckAnnouncement(check.isChecking, describeOutcome(wording, check));
+  const runner = useCheckRunner([check], describeOutcome(wording, check));
   return { check, runner, savedResultsQuery };
 }

@@ -1,0 +1,31 @@
+import { sampleProfiles } from '../../dev/sampleProfiles';
+import { completeOnboarding } from '../completeOnboarding';
+import { expect, test } from '../fixtures';
+
+test.afterEach(({ app }) => app.sendServerRequest('POST', '/dev/source/reset'));
+
+test('a fresh install reaches a ticket total, which a restart keeps', async ({ app, page, t }) => {
+  await app.launch({ profile: null });
+  await app.sendServerRequest('POST', '/dev/source/reset');
+  await completeOnboarding(app, t, { mode: 'driver', plateNumber: 't 123 456c' });
+
+  await app.pressButton('Check all');
+  await expect(app.getText('$240.00 due')).toBeVisible();
+
+  await page.reload();
+  await app.pressButton(/^Tickets/);
+  await expect(app.getText(/^\$240\.00$/)).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Summons' })).toHaveCount(3);
+});
+
+test('a driver who leaves the active list sees a possible issue', async ({ app }) => {
+  await app.launch({ profile: sampleProfiles.allClear.values });
+  await app.sendServerRequest('POST', '/dev/source/reset');
+  await app.pressButton('Check now: Driver');
+  await expect(app.getText('No issue found')).toBeVisible();
+
+  await app.runDevAction('Delist the driver');
+  await app.runDevAction('End the cooldowns');
+  await app.pressButton('Check now: Driver');
+  await expect(app.getText('No longer listed')).toBeVisible();
+});
