@@ -31,12 +31,13 @@ def create_celery(settings: Settings) -> Celery:
     celery.conf.update(
         timezone=NEW_YORK.key,
         task_ignore_result=True,
-        task_acks_late=True,
-        task_reject_on_worker_lost=True,
         task_publish_retry_policy={"max_retries": 1, "interval_start": 0},
         worker_prefetch_multiplier=1,
         broker_connection_max_retries=None,
         broker_transport_options={
+            # Beat enqueues lost work again, so no message needs redelivery. With the emulation,
+            # a Celery 5.7 worker exits if Redis stops while it holds an unacknowledged message.
+            "ack_emulation": False,
             "socket_connect_timeout": BROKER_TIMEOUT_SECONDS,
             "socket_timeout": BROKER_TIMEOUT_SECONDS,
         },

@@ -2,13 +2,15 @@
 
 import asyncio
 import os
+import signal
 import subprocess
 import sys
-from contextlib import ExitStack
+from contextlib import ExitStack, suppress
 
 import pytest
 from sqlalchemy import update
 
+from benchmarks.harness import find_free_port, run_process, wait_for_port
 from dev.monitoring_routes import router as monitoring_router
 from dev.source.server import ResponseBarrier
 from rooflight.clock import SystemClock
@@ -18,8 +20,15 @@ from rooflight.public_data.soda import datasets
 from rooflight.task_queue import CeleryTaskQueue, create_celery
 from tests.monitoring.live_client import open_authenticated_connection, receive_message
 
-WORKER_COMMAND = [sys.executable, "-m", "celery", "-A", "dev.worker", "worker", "--pool", "solo"]
-WORKER_START_TIMEOUT_SECONDS = 120
+WORKER_COMMAND = [sys.executable, "-m", "celery", "-A", "dev.worker", "worker", "--concurrency=2"]
+WORKER_TIMEOUT_SECONDS = 120
+DISPATCH_INTERVAL_SECONDS = 5
+
+
+def kill_worker(worker):
+    """Kill the worker together with its pool processes."""
+    with suppress(ProcessLookupError):
+        os.killpg(worker.pid, signal.SIGKILL)
 
 
 @pytest.fixture
@@ -49,15 +58,17 @@ def start_worker(settings, source_url, pytestconfig):
     }
     with ExitStack() as stack:
 
-        def start_worker():
+        def start_worker(stdout=None):
             worker = stack.enter_context(
                 subprocess.Popen(
                     [*WORKER_COMMAND, "--without-mingle"],
                     cwd=pytestconfig.rootpath,
                     env=environment,
+                    start_new_session=True,
+                    stdout=stdout,
                 )
             )
-            stack.callback(worker.kill)
+            stack.callback(kill_worker, worker)
             return worker
 
         yield start_worker
@@ -95,23 +106,25 @@ async def test_alert_from_the_worker_is_signalled_on_the_websocket_of_the_api(
 
 
 async def test_batch_of_a_killed_worker_alerts_once_on_the_next_worker(
-    subscriber, start_worker, client, source, resources, clock
+    subscriber, start_worker, client, source, resources
 ):
     first_worker = start_worker()
     subscriber.add_ticket()
     barrier = source.barrier = ResponseBarrier(datasets.TICKETS)
     daily_run = asyncio.create_task(client.post("/dev/daily-run"))
-    await asyncio.wait_for(barrier.reached.wait(), WORKER_START_TIMEOUT_SECONDS)
+    await asyncio.wait_for(barrier.reached.wait(), WORKER_TIMEOUT_SECONDS)
 
-    first_worker.kill()
+    kill_worker(first_worker)
     source.barrier = None
     start_worker()
     async with resources.autocommit_engine.connect() as connection:
         await connection.execute(
             update(Target).values(next_attempt_at=Target.next_attempt_at - LEASE_DURATION)
         )
-    await dispatch_daily_run(resources)
-    await daily_run
+    # Repeated as beat does, since the killed worker's connection can still take a message.
+    while not daily_run.done():
+        await dispatch_daily_run(resources)
+        await asyncio.wait([daily_run], timeout=DISPATCH_INTERVAL_SECONDS)
 
     assert await subscriber.list_alert_kinds() == ["ticketNew"]
     assert len(await subscriber.list_pushes()) == 1
@@ -124,3 +137,49 @@ async def test_server_has_no_target_after_the_device_deletes_its_data(subscriber
     await subscriber.delete_target()
 
     assert (await client.get(status_path)).json() == {"hasTarget": False}
+
+
+class TestRedisRestart:
+    @pytest.fixture
+    def redis_port(self):
+        return find_free_port()
+
+    @pytest.fixture
+    def start_redis(self, redis_port):
+        command = ["redis-server", "--bind", "127.0.0.1", "--port", str(redis_port), "--save", ""]
+        with ExitStack() as stack:
+
+            async def start_redis():
+                process = stack.enter_context(run_process(command, {}))
+                await wait_for_port(redis_port)
+                return process
+
+            yield start_redis
+
+    @pytest.fixture
+    async def redis_process(self, start_redis):
+        return await start_redis()
+
+    @pytest.fixture
+    def redis_url(self, redis_process, redis_port):
+        return f"redis://127.0.0.1:{redis_port}/0"
+
+    async def test_worker_with_a_running_batch_survives_and_sends_its_push(
+        self, subscriber, start_worker, client, source, redis_process, start_redis
+    ):
+        worker = start_worker(stdout=subprocess.PIPE)
+        subscriber.add_ticket()
+        barrier = source.barrier = ResponseBarrier(datasets.TICKETS)
+        daily_run = asyncio.create_task(client.post("/dev/daily-run"))
+        await asyncio.wait_for(barrier.reached.wait(), WORKER_TIMEOUT_SECONDS)
+
+        redis_process.terminate()
+        is_reconnecting = asyncio.to_thread(
+            any, (b"Cannot connect" in line for line in worker.stdout)
+        )
+        assert await asyncio.wait_for(is_reconnecting, WORKER_TIMEOUT_SECONDS)
+        await start_redis()
+        barrier.released.set()
+        await daily_run
+
+        assert len(await subscriber.list_pushes()) == 1
