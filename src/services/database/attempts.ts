@@ -9,11 +9,6 @@ interface AttemptBatch {
   attemptedAt: string;
 }
 
-interface StatisticsRow extends Omit<QuestionStatistics, 'isLastAttemptCorrect'> {
-  questionId: string;
-  isLastAttemptCorrect: number;
-}
-
 /** Inserts one attempt for each answer that has a `chosenIndex`. */
 export async function insertAttempts(
   database: SqlExecutor,
@@ -33,25 +28,21 @@ export async function insertAttempts(
   );
 }
 
+/** The query returns one JSON value, which is faster to read than a row for each question. */
 export async function readStatistics(database: SqlExecutor): Promise<StatisticsByQuestionId> {
   // SQLite takes the non-aggregate columns from the row that max() selects: the latest attempt.
-  const rows = await database.getAllAsync<StatisticsRow>(
-    `SELECT question_id AS questionId, count(*) AS totalCount, sum(is_correct) AS correctCount,
-            max(sequence_number), category, attempted_at AS lastAttemptedAt,
-            is_correct AS isLastAttemptCorrect
-     FROM attempts GROUP BY question_id`,
+  const [row] = await database.getAllAsync<{ entries: string }>(
+    `SELECT json_group_array(json_array(question_id, json_object(
+              'category', category,
+              'totalCount', total_count,
+              'correctCount', correct_count,
+              'lastAttemptedAt', attempted_at,
+              'isLastAttemptCorrect', json(iif(is_correct, 'true', 'false'))
+            ))) AS entries
+     FROM (SELECT question_id, count(*) AS total_count, sum(is_correct) AS correct_count,
+                  max(sequence_number), category, attempted_at, is_correct
+           FROM attempts GROUP BY question_id)`,
     [],
   );
-  return new Map(
-    rows.map((row) => [
-      row.questionId,
-      {
-        category: row.category,
-        totalCount: row.totalCount,
-        correctCount: row.correctCount,
-        lastAttemptedAt: row.lastAttemptedAt,
-        isLastAttemptCorrect: row.isLastAttemptCorrect === 1,
-      },
-    ]),
-  );
+  return new Map(JSON.parse(row!.entries) as [string, QuestionStatistics][]);
 }
