@@ -7,12 +7,12 @@ export const notifications = {
   link: { title: 'Reminder preferences', description: 'Reminder days and quiet hours' },
   off: {
     title: 'Notifications are off',
-    message: 'You will get no reminders until you turn them on.',
+    message: 'Turn them on to hear about deadlines and alerts when Rooflight is closed.',
     action: 'Turn on notifications',
   },
   blocked: {
     title: 'Your phone is blocking notifications',
-    message: 'Allow them to get reminders and alerts. Your Alerts inbox still fills.',
+    message: 'Allow them to get reminders and alerts. You can still read them in Alerts.',
     allow: 'Allow notifications',
     openSettings: 'Open system settings',
     openFailed: 'Open your phone’s settings, choose Rooflight, and allow notifications.',

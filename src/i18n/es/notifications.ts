@@ -11,13 +11,12 @@ export const notifications: Translation<typeof english> = {
   link: { title: 'Recordatorios', description: 'Días de aviso y horas de silencio' },
   off: {
     title: 'Las notificaciones están desactivadas',
-    message: 'No recibirá recordatorios hasta que las active.',
+    message: 'Actívelas para enterarse de sus plazos y alertas cuando Rooflight esté cerrado.',
     action: 'Activar notificaciones',
   },
   blocked: {
     title: 'Su teléfono bloquea las notificaciones',
-    message:
-      'Permítalas para recibir recordatorios y alertas. Los seguirá viendo en su bandeja de alertas.',
+    message: 'Permítalas para recibir recordatorios y alertas. Aún puede leerlos en Alertas.',
     allow: 'Permitir notificaciones',
     openSettings: 'Abrir ajustes del teléfono',
     openFailed: 'Abra los ajustes de su teléfono, elija Rooflight y permita las notificaciones.',

@@ -37,7 +37,7 @@ export function DeadlineRow({
   const colors = useColors();
   const { formatDate, formatWeekdayDate } = useFormatters();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const hasSwipedRef = useRef(false);
+  const isSwipingRef = useRef(false);
   const { type, title, dueDate } = deadline;
   const isCompleted = deadline.completedAt !== null;
   const isDueThisYear = dueDate.slice(0, 4) === today.slice(0, 4);
@@ -47,7 +47,8 @@ export function DeadlineRow({
       <Swipeable
         ref={swipeableRef}
         overshootRight={false}
-        onSwipeableOpenStartDrag={() => (hasSwipedRef.current = true)}
+        onSwipeableOpenStartDrag={() => (isSwipingRef.current = true)}
+        onSwipeableClose={() => (isSwipingRef.current = false)}
         onSwipeableWillOpen={() => {
           swipeableRef.current?.close();
           onRequestDeletion();
@@ -64,10 +65,9 @@ export function DeadlineRow({
       >
         <Card style={styles.card}>
           <Touchable
-            onPressIn={() => (hasSwipedRef.current = false)}
             // The row follows the pointer, so the release that ends a swipe is still inside it.
             onPress={() => {
-              if (!hasSwipedRef.current) onOpen();
+              if (!isSwipingRef.current) onOpen();
             }}
             accessibilityActions={[{ name: 'delete', label: t('deadlines.deletion.action') }]}
             onAccessibilityAction={onRequestDeletion}
