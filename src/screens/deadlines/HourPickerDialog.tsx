@@ -49,4 +49,4 @@ export function HourPickerDialog({
   );
 }
 
-const styles = StyleSheet.create({ option: { minWidth: '22%', paddingHorizontal: 0 } });
+const styles = StyleSheet.create({ option: { flexBasis: '22%', paddingHorizontal: 0 } });
