@@ -40,7 +40,7 @@ async def create_daily_run(
             return await run_daily_job(resources, device_id)
     except TimeoutError:
         raise ServiceUnavailableError(
-            f"No worker finished in {RUN_TIMEOUT_SECONDS} seconds"
+            f"no worker finished in {RUN_TIMEOUT_SECONDS} seconds"
         ) from None
 
 

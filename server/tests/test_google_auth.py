@@ -1,11 +1,14 @@
 import asyncio
+import socket
 
 import jwt
 import pytest
 from aiohttp import web
 from aiohttp.test_utils import RawTestServer
 from cryptography.hazmat.primitives.asymmetric import rsa
+from google.auth.exceptions import TransportError
 
+from rooflight import google_auth
 from rooflight.google_auth import ServiceAccountTokenProvider
 from tests.provider_fakes import write_service_account_file
 
@@ -45,3 +48,13 @@ async def test_concurrent_callers_share_one_token_request(token_provider, assert
 
     assert tokens == ["issued-token"] * 5
     assert len(assertions) == 1
+
+
+async def test_unanswered_token_request_times_out(tmp_path, monkeypatch):
+    monkeypatch.setattr(google_auth, "REFRESH_TIMEOUT_SECONDS", 0.01)
+    with socket.create_server(("127.0.0.1", 0)) as server:
+        token_uri = f"http://127.0.0.1:{server.getsockname()[1]}/token"
+        service_account_file = write_service_account_file(tmp_path, PRIVATE_KEY, token_uri)
+
+        with pytest.raises(TransportError, match=r"timeout=0\.01"):
+            await ServiceAccountTokenProvider(service_account_file, "scope").get_access_token()

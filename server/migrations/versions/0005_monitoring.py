@@ -34,6 +34,7 @@ def upgrade() -> None:
         "targets",
         ["next_attempt_at", "last_attempt_at"],
     )
+    op.create_index("ix_targets_push_token", "targets", ["push_token"], postgresql_using="hash")
     op.create_table(
         "snapshots",
         sa.Column("id", sa.Uuid(), primary_key=True),

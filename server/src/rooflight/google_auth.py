@@ -1,11 +1,15 @@
 """OAuth access tokens of a Google service account, for FCM and the Play Developer API."""
 
 import asyncio
+from functools import partial
 from pathlib import Path
 from typing import Protocol
 
 from google.auth.transport.requests import Request
 from google.oauth2.service_account import Credentials
+
+# google-auth's default is 120 s, and a thread cannot be cancelled.
+REFRESH_TIMEOUT_SECONDS = 5
 
 
 class AccessTokenProvider(Protocol):
@@ -24,5 +28,6 @@ class ServiceAccountTokenProvider:
         async with self._refresh_lock:
             if not self._credentials.valid:
                 # google-auth refreshes synchronously.
-                await asyncio.to_thread(self._credentials.refresh, Request())
+                request = partial(Request(), timeout=REFRESH_TIMEOUT_SECONDS)
+                await asyncio.to_thread(self._credentials.refresh, request)
         return str(self._credentials.token)

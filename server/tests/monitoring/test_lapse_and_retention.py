@@ -5,6 +5,7 @@ from sqlalchemy import func, select
 
 from rooflight.alerts.models import Alert, Push
 from rooflight.devices.models import Device
+from rooflight.entitlements.models import Purchase
 from rooflight.monitoring.models import Snapshot, Target
 from rooflight.monitoring.retention import (
     ALERT_RETENTION,
@@ -90,6 +91,15 @@ async def test_identifiers_are_deleted_30_days_after_a_confirmed_lapse(
 
     assert await count_retained_rows(Snapshot, timedelta(days=29)) == 4
     assert await count_retained_rows(Snapshot, timedelta(days=1)) == 0
+
+
+async def test_purchase_is_deleted_90_days_after_a_confirmed_lapse(
+    expiring_subscriber, run_daily_job, count_retained_rows
+):
+    await run_daily_job()
+
+    assert await count_retained_rows(Purchase, timedelta(days=89)) == 1
+    assert await count_retained_rows(Purchase, timedelta(days=1)) == 0
 
 
 async def test_target_is_kept_while_the_store_has_not_confirmed_the_lapse(

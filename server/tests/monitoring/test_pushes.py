@@ -107,6 +107,19 @@ async def test_inbox_fills_while_notifications_are_off(subscriber, run_daily_job
     assert push_sender.attempts == []
 
 
+async def test_phone_that_registered_again_gets_only_the_push_of_its_new_device(
+    subscriber, new_subscriber, run_daily_job
+):
+    await new_subscriber.save_target(**subscriber.build_target())
+    subscriber.add_ticket()
+
+    await run_daily_job()
+
+    [push] = await subscriber.list_pushes()
+    [alert] = await new_subscriber.list_alerts()
+    assert push.data["alertId"] == alert["id"]
+
+
 async def test_pushes_hold_no_license_number_or_plate(subscriber, run_daily_job):
     change_every_check(subscriber)
 

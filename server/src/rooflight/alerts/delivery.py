@@ -12,7 +12,7 @@ from sqlalchemy import select, update
 
 from rooflight.alerts.models import Push
 from rooflight.clock import get_new_york_date
-from rooflight.monitoring.models import Snapshot, Target
+from rooflight.monitoring.models import Snapshot, Target, remove_push_token
 from rooflight.push.sender import (
     ApnsEnvironment,
     PushMessage,
@@ -134,12 +134,4 @@ async def _record_result(resources: Resources, attempt: _Attempt, result: PushRe
             .values(next_attempt_at=next_attempt_at, sent_at=now if is_accepted else None)
         )
         if result.outcome is PushOutcome.DEAD_TOKEN:
-            # The device may have saved a new token during the send.
-            await connection.execute(
-                update(Target)
-                .where(
-                    Target.device_id == attempt.device_id,
-                    Target.push_token == attempt.message.token,
-                )
-                .values(push_token=None, push_platform=None, apns_environment=None)
-            )
+            await connection.execute(remove_push_token(attempt.message.token))

@@ -66,7 +66,7 @@ async def stream_alert_signals(websocket: WebSocket, resources: AppResources) ->
             await websocket.close(UNAUTHORIZED_CLOSE_CODE)
         except (TimeoutError, ValidationError):
             await websocket.close(
-                status.WS_1008_POLICY_VIOLATION, "Expected deviceId and deviceSecret as JSON text"
+                status.WS_1008_POLICY_VIOLATION, "expected deviceId and deviceSecret as JSON text"
             )
         except (RateLimitedError, SQLAlchemyError):
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)

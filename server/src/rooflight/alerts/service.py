@@ -69,4 +69,4 @@ async def set_read_time(resources: Resources, device_id: UUID, alert_id: UUID) -
             .values(read_at=func.coalesce(Alert.read_at, now))
         )
     if result.rowcount == 0:
-        raise NotFoundError("The device has no alert with this id")
+        raise NotFoundError("device has no alert with this id")

@@ -1,0 +1,1 @@
+"""Registration and authentication of app installations."""

@@ -2,7 +2,16 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import ColumnElement, ForeignKey, Index, SQLColumnExpression, UniqueConstraint, text
+from sqlalchemy import (
+    ColumnElement,
+    ForeignKey,
+    Index,
+    SQLColumnExpression,
+    UniqueConstraint,
+    Update,
+    text,
+    update,
+)
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rooflight.database import Base
@@ -18,7 +27,11 @@ class Target(Base):
     """A monitored device. Its row lock serializes the writes of its snapshots and alerts."""
 
     __tablename__ = "targets"
-    __table_args__ = (Index(None, "next_attempt_at", "last_attempt_at"),)
+    __table_args__ = (
+        Index(None, "next_attempt_at", "last_attempt_at"),
+        # A B-tree entry cannot hold the longest tokens.
+        Index(None, "push_token", postgresql_using="hash"),
+    )
 
     device_id: Mapped[UUID] = mapped_column(
         ForeignKey("devices.id", ondelete="CASCADE"), primary_key=True
@@ -72,3 +85,12 @@ class Snapshot(Base):
 def is_unchecked_since(start: datetime | SQLColumnExpression[datetime]) -> ColumnElement[bool]:
     """SQL condition: the snapshot has no result from `start` or later."""
     return Snapshot.checked_at.is_(None) | (Snapshot.checked_at < start)
+
+
+def remove_push_token(push_token: str) -> Update:
+    """SQL statement: turn pushes off for the targets that hold `push_token`."""
+    return (
+        update(Target)
+        .where(Target.push_token == push_token)
+        .values(push_token=None, push_platform=None, apns_environment=None)
+    )

@@ -1,6 +1,7 @@
 """What a device does with its target: save it, read it, check it manually and delete it."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 from datetime import datetime
 from uuid import UUID
 
@@ -18,7 +19,7 @@ from rooflight.devices.service import AuthenticatedDevice
 from rooflight.entitlements.service import has_pro
 from rooflight.errors import NotFoundError, UnauthorizedError
 from rooflight.monitoring.baselines import BASELINE_RETRY_DELAY, take_baselines
-from rooflight.monitoring.models import Snapshot, Target
+from rooflight.monitoring.models import Snapshot, Target, remove_push_token
 from rooflight.monitoring.recording import record_results
 from rooflight.monitoring.schedule import get_next_run_start
 from rooflight.monitoring.schemas import LatestChecks, TargetUpdate
@@ -30,6 +31,9 @@ from rooflight.monitoring.snapshots import (
 )
 from rooflight.resources import Resources
 
+# A store recheck of up to 4 s can precede the baseline, and the app's own timeout is 10 s.
+BASELINE_LIMITS = replace(INTERACTIVE_LIMITS, timeout_seconds=5)
+
 
 async def replace_target(resources: Resources, device_id: UUID, target: TargetUpdate) -> None:
     """Store `target`, then take the baseline of each new query key."""
@@ -37,8 +41,10 @@ async def replace_target(resources: Resources, device_id: UUID, target: TargetUp
     async with resources.session_factory.begin() as session:
         await _upsert_target(session, device_id, target, now)
         new_snapshots = await _replace_snapshots(session, device_id, target.checks, now)
+    if target.push:
+        await _remove_token_from_other_targets(resources, device_id, target.push.token)
     snapshot_ids = [snapshot.id for snapshot in new_snapshots]
-    await take_baselines(resources, snapshot_ids, INTERACTIVE_LIMITS, should_push=False)
+    await take_baselines(resources, snapshot_ids, BASELINE_LIMITS, should_push=False)
 
 
 async def _upsert_target(
@@ -66,7 +72,15 @@ async def _upsert_target(
             .on_conflict_do_update(index_elements=[Target.device_id], set_=values)
         )
     except IntegrityError as error:
-        raise UnauthorizedError("The device was deleted during the request") from error
+        raise UnauthorizedError from error
+
+
+async def _remove_token_from_other_targets(
+    resources: Resources, device_id: UUID, push_token: str
+) -> None:
+    """A phone that has lost its credential registers a new device with the same `push_token`."""
+    async with resources.autocommit_engine.connect() as connection:
+        await connection.execute(remove_push_token(push_token).where(Target.device_id != device_id))
 
 
 async def _replace_snapshots(
@@ -100,7 +114,7 @@ async def load_latest_checks(resources: Resources, device_id: UUID) -> LatestChe
     async with resources.session_factory() as session:
         target = await session.get(Target, device_id)
         if target is None:
-            raise NotFoundError("The device has no target")
+            raise NotFoundError("device has no target")
         snapshots = await session.scalars(
             select(Snapshot)
             .where(Snapshot.device_id == device_id)
