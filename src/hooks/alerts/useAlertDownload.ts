@@ -30,6 +30,9 @@ export function useAlertDownload(): UseQueryResult<null> {
     },
     enabled: useEntitlements().monitorPro,
     networkMode: 'online',
+    // A component that mounts to show a failure must not start the next attempt.
+    retryOnMount: false,
+    refetchOnMount: false,
     refetchOnWindowFocus: 'always',
     refetchOnReconnect: 'always',
     refetchInterval: ({ state }) => (state.error ? RETRY_INTERVAL_MS : POLL_INTERVAL_MS),

@@ -44,7 +44,6 @@ export function Inbox({ isAwaitingAlert, onOpenAlert }: InboxProps): ReactElemen
 
   return (
     <SectionList<SavedAlert, AlertSection>
-      testID="alert-list"
       sections={sections}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}

@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+
+import type { AppSeed } from './appSeed';
+import { createTestServices, type TestServices } from './createTestServices';
+import { seedEnabledNotifications } from './factories/deadlines';
+import { launchApp, pressButton } from './renderApp';
+
+/** A driver with Pro and notifications, whose identifiers are those of the canned results. */
+export function createSubscriberServices({ profile, ...seed }: AppSeed = {}) {
+  return createTestServices({
+    profile: {
+      mode: 'driver',
+      tlcLicenseNumber: '5800001',
+      plateNumber: 'T123456C',
+      plateState: 'NY',
+      ...profile,
+    },
+    purchases: ['monitorPro'],
+    storage: seedEnabledNotifications(),
+    ...seed,
+  });
+}
+
+/** Starts the app and waits until the server has confirmed its target. */
+export async function launchSubscriberApp(services: TestServices = createSubscriberServices()) {
+  await launchApp(services);
+  await screen.findByText('First run around 5:30 AM');
+  return services;
+}
+
+export async function openInbox() {
+  await pressButton(/^Alerts/);
+  await screen.findByRole('heading', { name: 'Alerts' });
+}
