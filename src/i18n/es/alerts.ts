@@ -61,6 +61,6 @@ export const alerts: Translation<typeof english> = {
     connecting: 'Conectando…',
     offline: 'Esperando conexión',
     overdue: 'Sin consulta diaria completa desde el {{date}}',
-    unconfirmed: 'Consultas diarias sin confirmar desde el {{date}}',
+    unconfirmed: 'Consulta diaria sin confirmar desde el {{date}}',
   },
 };

@@ -3,17 +3,20 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { Column } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { fontFamilies, radii, spacing } from '../../constants/theme';
+import { fontFamilies, radii, spacing, typography } from '../../constants/theme';
 import { hasRemovedIdentifier, type SavedAlert } from '../../domain/alerts/alert';
+import type { AlertSection } from '../../domain/alerts/alertSections';
 import type { CheckWording } from '../../hooks/monitor/useCheckWording';
 import { useColors } from '../../hooks/useColors';
 import { useProfile } from '../../hooks/useProfile';
 import { joinPhrases } from '../monitor/text/joinPhrases';
 import { describeAlert, describeSubject } from './alertText';
+
+const formatterBySection = { today: 'formatTime', lastWeek: 'formatMonthDay', earlier: 'formatDate' } as const;
 
 /** The top of a section's card. The list is virtualized, so each row draws its part of the card. */
 export function AlertSectionHeader({ title }: { title: string }): ReactElement {
@@ -35,7 +38,7 @@ export function AlertSectionHeader({ title }: { title: string }): ReactElement {
 interface AlertRowProps {
   alert: SavedAlert;
   wording: CheckWording;
-  isFromToday: boolean;
+  sectionKey: AlertSection['key'];
   isLastInSection: boolean;
   onOpen: (alert: SavedAlert) => void;
 }
@@ -43,17 +46,17 @@ interface AlertRowProps {
 export const AlertRow = memo(function AlertRow({
   alert,
   wording,
-  isFromToday,
+  sectionKey,
   isLastInSection,
   onOpen,
 }: AlertRowProps): ReactElement {
   const colors = useColors();
   const profile = useProfile();
-  const { t, formatDate, formatTime } = wording;
+  const { t } = wording;
   const { createdAt, isRead } = alert;
   const { title, message, icon, tone } = describeAlert(wording, alert);
   const caption = joinPhrases(
-    isFromToday ? formatTime(createdAt) : formatDate(createdAt),
+    wording[formatterBySection[sectionKey]](createdAt),
     describeSubject(wording, alert),
   );
   const removalLabel =
@@ -76,22 +79,24 @@ export const AlertRow = memo(function AlertRow({
       <IconTile icon={icon} tone={tone} size={40} />
       <Column fill gap="xs">
         <Column>
+<Row align="flex-start" justify="space-between" gap="xs">
           <Text variant="bodyStrong" style={isRead && styles.readTitle}>
             {title}
           </Text>
-          <Text color={isRead ? 'onSurfaceVariant' : 'onSurface'}>{message}</Text>
-        </Column>
-        <Text variant="caption" color="onSurfaceVariant">
-          {caption}
-        </Text>
-        {removalLabel && <StatusChip tone="neutral" label={removalLabel} />}
-      </Column>
       <Column align="center" justify="center" style={styles.indicator}>
         {isRead ? (
           <Icon name="chevron-forward" size={16} color="onSurfaceVariant" />
         ) : (
           <View style={[styles.unreadDot, { backgroundColor: colors.primary }]} />
         )}
+      </Column>
+</Row>
+          <Text color={isRead ? 'onSurfaceVariant' : 'onSurface'}>{message}</Text>
+        </Column>
+        <Text variant="caption" color="onSurfaceVariant">
+          {caption}
+        </Text>
+        {removalLabel && <StatusChip tone="neutral" label={removalLabel} />}
       </Column>
     </Touchable>
   );
@@ -118,6 +123,6 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: radii.card,
   },
   readTitle: { fontFamily: fontFamilies.medium },
-  indicator: { width: 16, height: 21, marginHorizontal: -spacing.xs },
+  indicator: { width: 16, height: typography.bodyStrong.lineHeight },
   unreadDot: { width: 10, height: 10, borderRadius: radii.pill },
 });

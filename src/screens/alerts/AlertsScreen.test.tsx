@@ -142,7 +142,7 @@ describe('opening an alert', () => {
     ['vehicle', 'vehicle:T123456C:NY:', 'Vehicle'],
     ['tickets', 'tickets:T123456C:NY', 'Tickets'],
     ['application', 'application:6100001', 'Application status'],
-  ] as const)('a %s issue opens its result', async (checkKind, queryKey, expectedTitle) => {
+  ] as const)('an issue of the %s check opens its result', async (checkKind, queryKey, expectedTitle) => {
     await renderInbox([buildStatusIssueAlert({ checkKind, queryKey })], {
       profile: { mode: 'both', applicationNumber: '6100001' },
     });

@@ -1,28 +1,31 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column } from '../../components/Layout';
 import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
+import { spacing } from '../../constants/theme';
 import { useAlertDownload } from '../../hooks/alerts/useAlertDownload';
 import { useDailyRunStatus } from '../../hooks/alerts/useMonitoringState';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { HeroCaption } from '../monitor/HeroParts';
 
+// With less width than this beside the plate, the status takes a line of its own.
+const MIN_STATUS_WIDTH = 140;
+
 function StatusCaption({ title, detail }: { title: string; detail: string }): ReactElement {
   return (
-    <Column accessible style={styles.caption}>
+    <>
       <Text variant="captionStrong" color="onHero">
         {title}
       </Text>
       <HeroCaption>{detail}</HeroCaption>
-    </Column>
+</>
   );
 }
 
-/** Tells a subscriber, inside Monitor's hero card, whether the daily checks are running. */
-export function AutoCheckStatus(): ReactElement {
+function StatusContent(): ReactElement {
   const { t, formatMonthDay, formatRecentTime } = useCheckWording();
   const status = useDailyRunStatus();
   const isOnline = useIsOnline();
@@ -64,4 +67,14 @@ export function AutoCheckStatus(): ReactElement {
   }
 }
 
-const styles = StyleSheet.create({ caption: { maxWidth: '100%' } });
+/** Tells a subscriber, inside Monitor's hero card, whether the daily checks are running. */
+export function AutoCheckStatus(): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Column accessible style={[styles.status, { flexBasis: MIN_STATUS_WIDTH * fontScale }]}>
+      <StatusContent />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ status: { flexGrow: 1, flexShrink: 1, marginBottom: spacing.xs } });

@@ -17,6 +17,9 @@ import { Footnote } from '../monitor/Footnote';
 import { AlertRow, AlertSectionHeader } from './AlertRow';
 import { DownloadBanner, EmptyInbox, UnreadSummary } from './InboxStates';
 
+// Each section's header and footer count as cells, so the default of 10 does not fill the screen.
+const INITIAL_CELL_COUNT = 14;
+
 interface InboxProps {
   /** True while the alert of a tapped push has yet to arrive. */
   isAwaitingAlert: boolean;
@@ -45,6 +48,7 @@ export function Inbox({ isAwaitingAlert, onOpenAlert }: InboxProps): ReactElemen
   return (
     <SectionList<SavedAlert, AlertSection>
       sections={sections}
+      initialNumToRender={INITIAL_CELL_COUNT}
       stickySectionHeadersEnabled={false}
       contentContainerStyle={styles.content}
       onEndReached={loadMore}
@@ -63,7 +67,7 @@ export function Inbox({ isAwaitingAlert, onOpenAlert }: InboxProps): ReactElemen
         <AlertRow
           alert={item}
           wording={wording}
-          isFromToday={section.key === 'today'}
+          sectionKey={section.key}
           isLastInSection={index === section.data.length - 1}
           onOpen={onOpenAlert}
         />
