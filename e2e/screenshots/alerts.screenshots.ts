@@ -27,8 +27,16 @@ const alerts = [
     amountDueCents: 7500,
     createdAt: getPastTimestamp(50),
   }),
-  buildTicketChangedAlert({ violation: 'doubleParking', amountDueCents: 0, ...buildReadFields(98) }),
-  buildTicketChangedAlert({ amountDueCents: 11_586, isInterestOnly: true, ...buildReadFields(300) }),
+  buildTicketChangedAlert({
+    violation: 'doubleParking',
+    amountDueCents: 0,
+    ...buildReadFields(98),
+  }),
+  buildTicketChangedAlert({
+    amountDueCents: 11_586,
+    isInterestOnly: true,
+    ...buildReadFields(300),
+  }),
   buildTicketNewAlert({
     queryKey: 'tickets:T100001C:NY',
     issueDate: getRelativeDate(-45),
@@ -38,7 +46,9 @@ const alerts = [
 
 /** Imitates a return to the foreground. */
 function dispatchVisibilityChange(page: Page) {
-  return page.evaluate(() => document.dispatchEvent(new Event('visibilitychange', { bubbles: true })));
+  return page.evaluate(() =>
+    document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
+  );
 }
 
 test('locked inbox', async ({ app, capture, t }) => {

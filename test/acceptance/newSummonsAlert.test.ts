@@ -3,6 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchApp, pressButton } from '../renderApp';
 import { launchSubscriberApp, openInbox } from '../subscriberApp';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 /** The source adds a summons and the daily job runs, while the app is closed. */
 async function runDailyJobWithNewSummons() {
   const services = await launchSubscriberApp();

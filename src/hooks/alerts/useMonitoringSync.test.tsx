@@ -12,6 +12,7 @@ import { writeCheckResult } from '../../services/database/checkResults';
 
 const initialQueryKeys = ['driver:5800001', 'vehicle:T123456C:NY:', 'tickets:T123456C:NY'];
 
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 function getTarget({ memoryApi }: TestServices) {
@@ -67,10 +68,13 @@ describe('target', () => {
     await waitFor(() => expect(getTargetQueryKeys(services)).toEqual(initialQueryKeys));
   });
 
-  test("it holds only the checks of the profile's mode", async () => {
-    const services = await launchApp(
-      createSubscriberServices({ profile: { mode: 'candidate', applicationNumber: '6100001' } }),
+  test('it follows a change of mode', async () => {
+    const services = await launchSubscriberApp(
+      createSubscriberServices({ profile: { applicationNumber: '6100001' } }),
     );
+    await openTab('Settings');
+    fireEvent.press(await screen.findByText(en.profile.mode));
+    fireEvent.press(await screen.findByText(en.profile.modes.candidate.title));
     await waitFor(() => expect(getTargetQueryKeys(services)).toEqual(['application:6100001']));
   });
 
@@ -86,7 +90,6 @@ describe('target', () => {
   });
 
   test('a failed upload is retried', async () => {
-    jest.useFakeTimers({ advanceTimers: true });
     const services = await launchSubscriberApp();
     services.memoryApi.fault = 'serverError';
     await changePlate('');

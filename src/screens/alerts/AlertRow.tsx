@@ -16,7 +16,11 @@ import { useProfile } from '../../hooks/useProfile';
 import { joinPhrases } from '../monitor/text/joinPhrases';
 import { describeAlert, describeSubject } from './alertText';
 
-const formatterBySection = { today: 'formatTime', lastWeek: 'formatMonthDay', earlier: 'formatDate' } as const;
+const formatterBySection = {
+  today: 'formatTime',
+  lastWeek: 'formatMonthDay',
+  earlier: 'formatDate',
+} as const;
 
 /** The top of a section's card. The list is virtualized, so each row draws its part of the card. */
 export function AlertSectionHeader({ title }: { title: string }): ReactElement {
@@ -79,18 +83,18 @@ export const AlertRow = memo(function AlertRow({
       <IconTile icon={icon} tone={tone} size={40} />
       <Column fill gap="xs">
         <Column>
-<Row align="flex-start" justify="space-between" gap="xs">
-          <Text variant="bodyStrong" style={isRead && styles.readTitle}>
-            {title}
-          </Text>
-      <Column align="center" justify="center" style={styles.indicator}>
-        {isRead ? (
-          <Icon name="chevron-forward" size={16} color="onSurfaceVariant" />
-        ) : (
-          <View style={[styles.unreadDot, { backgroundColor: colors.primary }]} />
-        )}
-      </Column>
-</Row>
+          <Row align="flex-start" justify="space-between" gap="xs">
+            <Text variant="bodyStrong" style={isRead && styles.readTitle}>
+              {title}
+            </Text>
+            <Column align="center" justify="center" style={styles.indicator}>
+              {isRead ? (
+                <Icon name="chevron-forward" size={16} color="onSurfaceVariant" />
+              ) : (
+                <View style={[styles.unreadDot, { backgroundColor: colors.primary }]} />
+              )}
+            </Column>
+          </Row>
           <Text color={isRead ? 'onSurfaceVariant' : 'onSurface'}>{message}</Text>
         </Column>
         <Text variant="caption" color="onSurfaceVariant">

@@ -23,6 +23,9 @@ import { saveDeadline } from '../../services/database/deadlines';
 
 const dueDeadline = buildDeadline({ dueDate: getRelativeDate(4), reminderOffsetsDays: [7] });
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 async function renderInbox(alerts: CheckAlert[], seed?: AppSeed) {
   const services = createSubscriberServices(seed);
   services.memoryApi.monitoring.addAlerts(alerts);
@@ -101,7 +104,11 @@ describe('states', () => {
   });
 
   test('a subscriber without identifiers is asked to add them', async () => {
-    await launchApp(createSubscriberServices({ profile: { mode: 'both', tlcLicenseNumber: null, plateNumber: null } }));
+    await launchApp(
+      createSubscriberServices({
+        profile: { mode: 'both', tlcLicenseNumber: null, plateNumber: null },
+      }),
+    );
     await openInbox();
     expect(await screen.findByText('Nothing to check yet')).toBeOnTheScreen();
   });
@@ -142,13 +149,16 @@ describe('opening an alert', () => {
     ['vehicle', 'vehicle:T123456C:NY:', 'Vehicle'],
     ['tickets', 'tickets:T123456C:NY', 'Tickets'],
     ['application', 'application:6100001', 'Application status'],
-  ] as const)('an issue of the %s check opens its result', async (checkKind, queryKey, expectedTitle) => {
-    await renderInbox([buildStatusIssueAlert({ checkKind, queryKey })], {
-      profile: { mode: 'both', applicationNumber: '6100001' },
-    });
-    await pressButton(/^Unread/);
-    expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
-  });
+  ] as const)(
+    'an issue of the %s check opens its result',
+    async (checkKind, queryKey, expectedTitle) => {
+      await renderInbox([buildStatusIssueAlert({ checkKind, queryKey })], {
+        profile: { mode: 'both', applicationNumber: '6100001' },
+      });
+      await pressButton(/^Unread/);
+      expect(await screen.findByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+    },
+  );
 
   test("an alert about a former plate does not open the current plate's tickets", async () => {
     await renderInbox([buildTicketNewAlert({ queryKey: 'tickets:T100001C:NY' })]);

@@ -5,6 +5,9 @@ import { launchApp } from '../../../test/renderApp';
 import { createSubscriberServices, launchSubscriberApp } from '../../../test/subscriberApp';
 import { updateMonitoringState } from '../../services/database/monitoringState';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 /** The phone of a subscriber who last opened the app three days ago. */
 async function createServicesWithOldRun() {
   const services = await launchSubscriberApp();

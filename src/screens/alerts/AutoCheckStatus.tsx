@@ -21,7 +21,7 @@ function StatusCaption({ title, detail }: { title: string; detail: string }): Re
         {title}
       </Text>
       <HeroCaption>{detail}</HeroCaption>
-</>
+    </>
   );
 }
 
@@ -77,4 +77,6 @@ export function AutoCheckStatus(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ status: { flexGrow: 1, flexShrink: 1, marginBottom: spacing.xs } });
+const styles = StyleSheet.create({
+  status: { flexGrow: 1, flexShrink: 1, marginBottom: spacing.xs },
+});

@@ -36,7 +36,11 @@ test.each([
     'City records show nothing due.',
     buildTicketNewAlert({ amountDueCents: 0 }),
   ],
-  ['Amount went up: Fire hydrant', 'The balance went from $115 to $125.', buildTicketChangedAlert()],
+  [
+    'Amount went up: Fire hydrant',
+    'The balance went from $115 to $125.',
+    buildTicketChangedAlert(),
+  ],
   [
     'Interest added: Fire hydrant',
     'The balance went from $115 to $115.86.',

@@ -41,7 +41,9 @@ test("alerts of the same time keep the server's order", async () => {
 });
 
 test('an alert that the server lists as read is saved as read', async () => {
-  const database = await createDatabase([buildStatusIssueAlert({ readAt: '2027-03-10T11:00:00Z' })]);
+  const database = await createDatabase([
+    buildStatusIssueAlert({ readAt: '2027-03-10T11:00:00Z' }),
+  ]);
   expect(await countUnreadAlerts(database)).toBe(0);
 });
 
