@@ -33,8 +33,7 @@ export const settings = {
     question: 'Delete all your data?',
     message:
       'This erases your profile, results, alerts, deadlines, reminders and exam progress, and what our server holds for this phone. It cannot be undone.',
-    offline:
-      'You are offline. Your data is deleted from this phone now, and from our server the next time you open Rooflight with a connection.',
+    offline: 'Our server’s copy is deleted when you next open Rooflight with a connection.',
     subscription:
       'This does not cancel a subscription. Cancel it in {{store}}. You keep your purchases.',
     confirm: 'Delete everything',

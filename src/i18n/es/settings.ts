@@ -37,8 +37,7 @@ export const settings: Translation<typeof english> = {
     question: '¿Eliminar sus datos?',
     message:
       'Se borran su perfil, resultados, alertas, plazos, recordatorios y progreso del examen, y lo que nuestro servidor guarda de este teléfono. No se puede deshacer.',
-    offline:
-      'No tiene conexión. Sus datos se eliminan ahora de este teléfono, y del servidor cuando abra Rooflight con conexión.',
+    offline: 'Lo del servidor se borrará cuando abra Rooflight con conexión.',
     subscription:
       'Esto no cancela una suscripción. Cancélela en {{store}}. Usted conserva sus compras.',
     confirm: 'Sí, eliminar todo',
