@@ -87,7 +87,7 @@ export const legal = {
       },
       purchases: {
         title: 'Purchases',
-        body: 'Apple or Google takes the payment, so we never see your card. Our server confirms a purchase with the store and saves its reference, type and dates.',
+        body: 'Apple or Google takes the payment, so we never see your card. Our server confirms a purchase with the store and saves its reference, type and dates, for up to 90 days after it ends.',
       },
       support: {
         title: 'When you report a problem',

@@ -90,7 +90,7 @@ export const legal: Translation<typeof english> = {
       },
       purchases: {
         title: 'Compras',
-        body: 'Apple o Google hace el cobro, así que nunca vemos su tarjeta. Nuestro servidor confirma la compra con la tienda y guarda su referencia, su tipo y sus fechas.',
+        body: 'Apple o Google hace el cobro, así que nunca vemos su tarjeta. Nuestro servidor confirma la compra con la tienda y guarda su referencia, su tipo y sus fechas, hasta 90 días después de que termine.',
       },
       support: {
         title: 'Cuando reporta un problema',
