@@ -9,8 +9,6 @@ PUBLISHED_COLUMNS = {
     "xjfq-wh2d": """license_number name type expiration_date wheelchair_accessible_trained
         last_date_updated last_time_updated""",
     "jb3k-j3gp": "license_number name type expiration_date last_updated_date last_updated_time",
-    "5tub-eh45": """license_number name status_code status_description expiration_date
-        last_update_date last_update_time""",
     "8wbx-tsch": """active vehicle_license_number name license_type expiration_date
         permit_license_number dmv_license_plate_number vehicle_vin_number wheelchair_accessible
         certification_date hack_up_date vehicle_year base_number base_name base_type veh

@@ -87,13 +87,14 @@ class FakeSource:
         driver, vehicle = factory.build_driver(numbers[0]), factory.build_fhv_vehicle(None)
         drivers = [driver | {"license_number": number} for number in numbers]
         key = numbers[0]
+        medallion = factory.build_medallion(key, None)
         rows_by_dataset = {
             **dict.fromkeys(datasets.DRIVER_LISTS, drivers),
             datasets.FHV_VEHICLES: [
                 vehicle | {"vehicle_license_number": number} for number in numbers
             ],
-            datasets.MEDALLIONS: [factory.build_medallion(key, None)],
-            datasets.INACTIVE_MEDALLIONS: [factory.build_medallion(key, None)],
+            datasets.MEDALLIONS: [medallion | {"license_number": number} for number in numbers],
+            datasets.INACTIVE_MEDALLIONS: [medallion],
             datasets.GREEN_CAB_PERMITS: [factory.build_permit(key, None, license_status=None)],
             datasets.TICKETS: [factory.build_ticket("BLANKPLATE")],
             datasets.APPLICATIONS: [factory.build_application(key)],
@@ -105,7 +106,7 @@ class FakeSource:
         self.fault = None
 
     def list_driver(self, license_number: str, **columns: str | None) -> None:
-        """Add or replace the driver in all three driver lists."""
+        """Add or replace the driver in both driver lists."""
         self.delist_driver(license_number)
         for dataset in datasets.DRIVER_LISTS:
             number = _format_license_number(dataset, license_number)

@@ -26,15 +26,20 @@ def add_registration(source, factory):
     )
 
 
-async def test_clear_registration_has_the_make_and_its_own_date(
-    source, add_registration, run_check
-):
+async def test_clear_registration_is_ok_with_its_make(add_registration, run_check):
     add_registration(make="TOYOT")
-    source.tables[REGISTRATIONS].age_days = 60
 
     signal = (await run_check(BODY)).dmv_signal
 
     assert (signal.status, signal.make) == ("ok", "Toyota")
+
+
+async def test_signal_has_the_date_of_the_dmv_data(source, add_registration, run_check):
+    add_registration()
+    source.tables[REGISTRATIONS].age_days = 60
+
+    signal = (await run_check(BODY)).dmv_signal
+
     assert signal.source_updated_at == source.tables[REGISTRATIONS].get_modified_at()
 
 

@@ -18,12 +18,13 @@ async def test_listed_driver_is_ok_with_first_name_and_last_initial(source, run_
     assert (result.status, result.flags, result.driver.display_name) == ("ok", [], "Maria R.")
 
 
-async def test_result_has_the_check_time_and_the_publication_time(source, run_check, clock):
-    source.list_driver(NUMBER)
+async def test_result_has_the_check_time(run_check, clock):
+    assert (await run_check(BODY)).checked_at == clock.current_time
 
+
+async def test_result_has_the_publication_time(source, run_check):
     result = await run_check(BODY)
 
-    assert result.checked_at == clock.current_time
     assert result.source_updated_at == source.tables[FHV_DRIVERS].get_modified_at()
 
 
@@ -74,6 +75,12 @@ async def test_absence_needs_an_answer_from_every_list(source, run_check, datase
     source.fault = Fault(dataset=dataset)
 
     assert isinstance(await run_check(BODY, was_listed=True), SourceError)
+
+
+async def test_only_the_fhv_and_medallion_lists_decide_an_absence(source, run_check):
+    await run_check(BODY, was_listed=True)
+
+    assert {request.dataset for request in source.requests} == {FHV_DRIVERS, MEDALLION_DRIVERS}
 
 
 async def test_another_list_answers_while_the_fhv_list_fails(source, run_check):

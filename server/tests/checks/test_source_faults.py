@@ -4,7 +4,13 @@ from datetime import timedelta
 import pytest
 
 from dev.source.server import Fault, ResponseBarrier
-from rooflight.public_data.soda.datasets import APPLICATIONS, FHV_DRIVERS, FHV_VEHICLES, TICKETS
+from rooflight.public_data.soda.datasets import (
+    APPLICATIONS,
+    FHV_DRIVERS,
+    FHV_VEHICLES,
+    MEDALLIONS,
+    TICKETS,
+)
 from rooflight.public_data.soda.reader import PAGE_SIZE
 from rooflight.public_data.sources import SourceError
 
@@ -76,6 +82,27 @@ async def test_list_that_shrank_over_three_percent_is_an_error(
     source.tables[dataset].set_rows([{}] * row_count)
 
     assert isinstance(await run_check(BODIES[dataset]), SourceError) is is_error
+
+
+@pytest.mark.parametrize(("row_count", "is_error"), [(940, False), (939, True)])
+async def test_second_smaller_list_is_compared_with_the_complete_one(
+    source, run_check, clock, row_count, is_error
+):
+    for daily_row_count in (1000, row_count, row_count):
+        clock.advance_time(timedelta(days=1))
+        source.tables[FHV_DRIVERS].set_rows([{}] * daily_row_count)
+        outcome = await run_check(BODIES[FHV_DRIVERS])
+
+    assert isinstance(outcome, SourceError) is is_error
+
+
+async def test_truncated_medallion_list_is_an_error(source, run_check):
+    body = {"kind": "vehicle", "vehicle_license": "7A21", "was_listed": True}
+    for row_count in (1000, 899):
+        source.tables[MEDALLIONS].set_rows([{}] * row_count)
+        outcome = await run_check(body)
+
+    assert "row count fell from 1000 to 899" in str(outcome)
 
 
 async def test_gradual_decline_is_not_a_truncated_list(source, run_check, clock):

@@ -94,7 +94,18 @@ async def test_vehicle_that_left_the_list_is_an_issue(run_check):
 async def test_absence_needs_an_answer_from_every_list(source, run_check, dataset):
     source.fault = Fault(dataset=dataset)
 
-    assert isinstance(await run_check(BODY, was_listed=True), SourceError)
+    assert isinstance(await run_check(BODY, plate="LIMOKING", was_listed=True), SourceError)
+
+
+@pytest.mark.parametrize("vehicle_license", [None, "5900001", "C12345"])
+async def test_delisted_for_hire_vehicle_is_reported_while_the_medallion_list_fails(
+    source, run_check, vehicle_license
+):
+    source.fault = Fault(dataset=MEDALLIONS)
+
+    result = await run_check(BODY, vehicle_license=vehicle_license, was_listed=True)
+
+    assert result.flags == ["noLongerListed"]
 
 
 @pytest.mark.parametrize(("days_left", "expected_flags"), [(0, []), (-1, ["expired"])])

@@ -1,0 +1,1 @@
+"""Evaluates driver, vehicle, ticket and application checks against the public data."""

@@ -1,0 +1,1 @@
+"""Reads and parses the city's and the state's open datasets."""

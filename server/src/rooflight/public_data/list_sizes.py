@@ -1,5 +1,6 @@
 """The recent row counts of TLC's lists, against which a truncated upload is detected."""
 
+from collections.abc import Sequence
 from datetime import date, timedelta
 
 from sqlalchemy import delete, select
@@ -18,8 +19,10 @@ class ListSizeHistory:
     def __init__(self, engine: AsyncEngine) -> None:
         self._engine = engine
 
-    async def record_row_count(self, dataset_url: str, list_date: date, row_count: int) -> int:
-        """Store `row_count`. Return the highest count of `list_date` and the list date before."""
+    async def record_row_count(
+        self, dataset_url: str, list_date: date, row_count: int
+    ) -> Sequence[int]:
+        """Store `row_count`. Return each list date's highest count, from `list_date` backward."""
         is_same_dataset = ListSize.dataset_url == dataset_url
         try:
             async with self._engine.begin() as connection:
@@ -41,8 +44,7 @@ class ListSizeHistory:
                     select(ListSize.row_count)
                     .where(is_same_dataset, ListSize.list_date <= list_date)
                     .order_by(ListSize.list_date.desc())
-                    .limit(2)
                 )
         except SQLAlchemyError as error:
             raise SourceError(f"list size query raised {type(error).__name__}") from error
-        return max(row_counts)
+        return row_counts.all()

@@ -1,0 +1,1 @@
+"""Stores support reports until they are mailed."""

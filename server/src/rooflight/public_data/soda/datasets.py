@@ -23,8 +23,8 @@ class Dataset:
     # The column that dates a TLC list. Without one, the `Last-Modified` header dates the data.
     date_column: str | None = None
     max_age: timedelta | None = TLC_LIST_MAX_AGE
-    # Whether an overnight drop in the row count indicates a truncated upload.
-    has_stable_size: bool = False
+    # A larger drop in the row count from one list date to the next indicates a truncated upload.
+    max_shrink_percent: int | None = None
 
 
 FHV_DRIVERS = Dataset(
@@ -32,21 +32,14 @@ FHV_DRIVERS = Dataset(
     title="FHV drivers",
     columns=("license_number", "name", "expiration_date", "wheelchair_accessible_trained"),
     date_column="last_date_updated",
-    has_stable_size=True,
+    max_shrink_percent=3,
 )
 MEDALLION_DRIVERS = Dataset(
     id="jb3k-j3gp",
     title="Medallion drivers",
     columns=("license_number", "name", "expiration_date"),
     date_column="last_updated_date",
-    has_stable_size=True,
-)
-GREEN_CAB_DRIVERS = Dataset(
-    id="5tub-eh45",
-    title="Green-cab drivers",
-    columns=("license_number", "name", "expiration_date"),
-    date_column="last_update_date",
-    has_stable_size=True,
+    max_shrink_percent=3,
 )
 FHV_VEHICLES = Dataset(
     id="8wbx-tsch",
@@ -64,7 +57,7 @@ FHV_VEHICLES = Dataset(
         "base_type",
     ),
     date_column="last_date_updated",
-    has_stable_size=True,
+    max_shrink_percent=3,
 )
 _MEDALLION_COLUMNS = (
     "license_number",
@@ -80,6 +73,8 @@ MEDALLIONS = Dataset(
     title="Authorized medallions",
     columns=(*_MEDALLION_COLUMNS, "agent_name"),
     date_column="last_updated_date",
+    # Many medallions expire on the same day, so this list varies more than the others.
+    max_shrink_percent=10,
 )
 # Its content is partly historical, so each row's own date decides whether the row counts.
 INACTIVE_MEDALLIONS = Dataset(
@@ -171,7 +166,9 @@ REGISTRATIONS = Dataset(
     max_age=DMV_DATA_MAX_AGE,
 )
 
-DRIVER_LISTS = (FHV_DRIVERS, MEDALLION_DRIVERS, GREEN_CAB_DRIVERS)
+# The green-cab driver list, 5tub-eh45, is omitted: it has hundreds of rows more than these two,
+# so a match in it alone does not show that the driver may do yellow-cab or for-hire work.
+DRIVER_LISTS = (FHV_DRIVERS, MEDALLION_DRIVERS)
 DATASETS = (
     *DRIVER_LISTS,
     FHV_VEHICLES,

@@ -1,16 +1,10 @@
-import asyncio
 from collections.abc import Collection, Mapping
 from datetime import date, datetime
 
 from rooflight.clock import get_new_york_date
 from rooflight.public_data.records import DriverRecord
 from rooflight.public_data.soda.client import build_in_condition
-from rooflight.public_data.soda.datasets import (
-    FHV_DRIVERS,
-    GREEN_CAB_DRIVERS,
-    MEDALLION_DRIVERS,
-    Dataset,
-)
+from rooflight.public_data.soda.datasets import FHV_DRIVERS, MEDALLION_DRIVERS, Dataset
 from rooflight.public_data.soda.fields import Row, get_code, get_text, parse_date, parse_label
 from rooflight.public_data.soda.outcomes import (
     convert_matches,
@@ -22,7 +16,7 @@ from rooflight.public_data.sources import Lookup, LookupBudget, Outcome, SourceE
 
 
 class SodaDriverSource:
-    """One TLC license covers all three lists. The other two confirm an absence from the first."""
+    """One TLC license covers both lists, so the second confirms an absence from the first."""
 
     def __init__(self, reader: DatasetReader) -> None:
         self._reader = reader
@@ -33,17 +27,12 @@ class SodaDriverSource:
         keys = {number: _pad_license_number(number) for number in license_numbers}
         drivers = await self._find_in_list(FHV_DRIVERS, keys.values(), budget)
         unmatched_keys = get_unmatched_keys(drivers)
-        medallion_drivers, green_cab_drivers = await asyncio.gather(
-            self._find_in_list(MEDALLION_DRIVERS, unmatched_keys, budget),
-            self._find_in_list(GREEN_CAB_DRIVERS, unmatched_keys, budget),
-        )
-        for key in unmatched_keys:
-            outcomes = [drivers[key], medallion_drivers[key], green_cab_drivers[key]]
-            selected = select_outcome(outcomes)
+        medallion_drivers = await self._find_in_list(MEDALLION_DRIVERS, unmatched_keys, budget)
+        for key, outcome in medallion_drivers.items():
             drivers[key] = (
                 SourceError("a driver is absent from a list newer than the one that has the driver")
-                if any(_is_superseded(selected, other) for other in outcomes)
-                else selected
+                if _is_superseded(outcome, drivers[key])
+                else select_outcome([drivers[key], outcome])
             )
         return {number: drivers[key] for number, key in keys.items()}
 

@@ -2,6 +2,7 @@
 
 import asyncio
 from collections import defaultdict
+from collections.abc import Sequence
 from dataclasses import dataclass, replace
 from datetime import date, datetime, time, timedelta
 
@@ -13,7 +14,6 @@ from rooflight.public_data.soda.fields import get_text, parse_date
 from rooflight.public_data.sources import LookupBudget, SourceError
 
 CACHE_LIFETIME = timedelta(minutes=10)
-MAX_SHRINK_PERCENT = 3
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -22,7 +22,8 @@ class DatasetStatistics:
     data_date: date | None
     modified_at: datetime | None
     row_count: int | None = None
-    previous_row_count: int | None = None
+    # The highest count of `data_date` and of each earlier list date, newest first.
+    recent_row_counts: Sequence[int] = ()
 
     @property
     def updated_at(self) -> datetime | None:
@@ -76,9 +77,14 @@ def verify_health(dataset: Dataset, statistics: DatasetStatistics, today: date) 
                 f"{dataset.id}: data date {statistics.data_date} "
                 f"is more than {dataset.max_age.days} days old"
             )
-    current, previous = statistics.row_count, statistics.previous_row_count
-    if current and previous and (previous - current) * 100 > previous * MAX_SHRINK_PERCENT:
-        raise SourceError(f"{dataset.id}: row count fell from {previous} to {current}")
+    if (row_count := statistics.row_count) and dataset.max_shrink_percent:
+        # Comparing with the previous list date alone would accept a second truncated upload.
+        for index, earlier_count in enumerate(statistics.recent_row_counts):
+            max_percent = dataset.max_shrink_percent * max(index, 1)
+            if (earlier_count - row_count) * 100 > earlier_count * max_percent:
+                raise SourceError(
+                    f"{dataset.id}: row count fell from {earlier_count} to {row_count}"
+                )
 
 
 @dataclass(frozen=True)
@@ -121,11 +127,11 @@ class StatisticsCache:
 
     async def _refresh_entry(self, dataset: Dataset, budget: LookupBudget) -> DatasetStatistics:
         statistics = await fetch_statistics(self._client, dataset, budget)
-        if dataset.has_stable_size and statistics.row_count and statistics.data_date:
-            previous_row_count = await self._history.record_row_count(
+        if dataset.max_shrink_percent and statistics.row_count and statistics.data_date:
+            row_counts = await self._history.record_row_count(
                 self._client.get_url(dataset), statistics.data_date, statistics.row_count
             )
-            statistics = replace(statistics, previous_row_count=previous_row_count)
+            statistics = replace(statistics, recent_row_counts=row_counts)
         expires_at = self._clock.get_current_time() + CACHE_LIFETIME
         self._entries[dataset.id] = _CacheEntry(statistics, expires_at)
         return statistics

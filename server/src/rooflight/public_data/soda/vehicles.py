@@ -46,6 +46,8 @@ VehicleOutcomes: TypeAlias = dict[str, Outcome[VehicleRecord]]
 
 _PERMIT_NUMBER_PATTERN = re.compile(r"[A-Z]{2}[0-9]{3}")
 _MEDALLION_KEY_PATTERN = re.compile(rf"{MEDALLION_NUMBER_PATTERN.pattern}[A-Z]?|Y[0-9]{{6}}C")
+# The plate and the license numbers that only for-hire vehicles have.
+_FOR_HIRE_KEY_PATTERN = re.compile(r"T[0-9]{6}C|[0-9]{7}|[CFV][0-9]{5}")
 
 
 class _KeyColumns(NamedTuple):
@@ -92,8 +94,10 @@ class SodaVehicleSource:
         vehicles = await self._find_fhv_vehicles(columns.fhv, keys, budget)
         unmatched_keys = get_unmatched_keys(vehicles)
         absent_keys = [key for key in unmatched_keys if is_absent(vehicles[key])]
+        # A fault of the medallion list must not hide the suspension of a for-hire vehicle.
+        medallion_keys = [key for key in unmatched_keys if not _FOR_HIRE_KEY_PATTERN.fullmatch(key)]
         yellow_cabs, green_cabs = await asyncio.gather(
-            self._find_medallions(columns.medallion, unmatched_keys, budget),
+            self._find_medallions(columns.medallion, medallion_keys, budget),
             self._find_green_cabs(columns.permit, absent_keys, budget),
         )
         for fallback in (yellow_cabs, green_cabs):
