@@ -1,9 +1,11 @@
+import asyncio
 from datetime import timedelta
 
 import httpx2
 import jwt
 import pytest
 
+from rooflight.entitlements import app_store
 from rooflight.entitlements.app_store import AppStoreVerifier
 from rooflight.entitlements.verifier import (
     Entitlement,
@@ -160,11 +162,36 @@ async def test_invalid_transaction_is_rejected_without_a_request(verifier, api, 
     assert api.requests == []
 
 
-async def test_transaction_unknown_to_apple_is_rejected(verifier, api):
+async def test_new_purchase_unknown_to_the_api_is_accepted_on_its_signature(verifier, api):
+    api.set_response(404, {"errorCode": 4040010})
+
+    assert await verifier.verify_evidence(build_evidence(), NOW) == SUBSCRIPTION
+
+
+async def test_purchase_unknown_to_the_api_after_a_day_is_rejected(verifier, api):
     api.set_response(404, {"errorCode": 4040010})
 
     with pytest.raises(InvalidEvidenceError):
-        await verifier.verify_evidence(build_evidence(), NOW)
+        await verifier.verify_evidence(build_evidence(signedDate=to_milliseconds(YESTERDAY)), NOW)
+
+
+@pytest.mark.parametrize(("signed_at", "expected_is_active"), [(NOW, True), (YESTERDAY, False)])
+async def test_resubscription_overrides_an_earlier_expiry_in_the_api_for_a_day(
+    verifier, api, signed_at, expected_is_active
+):
+    api.set_response(200, build_status_body(2, expiresDate=to_milliseconds(YESTERDAY)))
+    evidence = build_evidence(signedDate=to_milliseconds(signed_at))
+
+    assert (await verifier.verify_evidence(evidence, NOW)).is_active == expected_is_active
+
+
+async def test_purchase_is_accepted_on_its_signature_while_the_api_hangs(
+    verifier, api, monkeypatch
+):
+    monkeypatch.setattr(app_store, "CONFIRMATION_TIMEOUT_SECONDS", 0)
+    monkeypatch.setattr(api.http_client, "get", lambda *_, **__: asyncio.Event().wait())
+
+    assert await verifier.verify_evidence(build_evidence(), NOW) == SUBSCRIPTION
 
 
 async def test_outage_yields_the_state_at_signing_time(verifier, api):

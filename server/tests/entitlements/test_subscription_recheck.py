@@ -1,16 +1,16 @@
 import asyncio
 from datetime import timedelta
-from unittest.mock import AsyncMock
+from unittest.mock import AsyncMock, Mock
 
 import pytest
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, select, update
 
 from dev.purchases import grant_pro
 from rooflight.devices.models import Device
 from rooflight.entitlements import service
 from rooflight.entitlements.models import Purchase
 from rooflight.entitlements.service import recheck_subscriptions, select_lapse_time
-from rooflight.entitlements.verifier import InvalidEvidenceError
+from rooflight.entitlements.verifier import InvalidEvidenceError, Store
 
 BILLING_PERIOD = timedelta(days=30)
 
@@ -75,6 +75,41 @@ async def test_store_timeout_keeps_pro(check_pro, purchase_verifier, clock, monk
     clock.advance_time(BILLING_PERIOD)
 
     assert await check_pro()
+
+
+async def test_store_gets_no_further_request_of_a_batch_after_a_timeout(
+    resources, device, register_device, purchase_verifier, clock, monkeypatch
+):
+    monkeypatch.setattr(service, "STORE_TIMEOUT_SECONDS", 0)
+    monkeypatch.setattr(service, "MAX_CONCURRENT_RECHECKS", 1)
+    other_device = await register_device()
+    await grant_pro(resources, [other_device.id], clock.current_time)
+    purchase_verifier.recheck_purchase = Mock(side_effect=lambda *_: asyncio.Event().wait())
+    clock.advance_time(BILLING_PERIOD)
+
+    await recheck_subscriptions(resources, [device.id, other_device.id])
+
+    purchase_verifier.recheck_purchase.assert_called_once()
+
+
+async def test_purchase_queued_behind_a_hanging_store_is_still_rechecked(
+    resources, device, register_device, purchase_verifier, clock, monkeypatch
+):
+    monkeypatch.setattr(service, "STORE_TIMEOUT_SECONDS", 0)
+    monkeypatch.setattr(service, "MAX_CONCURRENT_RECHECKS", 1)
+    async with resources.session_factory.begin() as session:
+        await session.execute(update(Purchase).values(store=Store.GOOGLE_PLAY))
+    clock.advance_time(BILLING_PERIOD)
+    expired_device = await register_device()
+    await grant_pro(resources, [expired_device.id], clock.current_time)
+    recheck_purchase = purchase_verifier.recheck_purchase
+    purchase_verifier.recheck_purchase = lambda purchase, now: (
+        asyncio.Event().wait()
+        if purchase.store is Store.GOOGLE_PLAY
+        else recheck_purchase(purchase, now)
+    )
+
+    assert await recheck_subscriptions(resources, [device.id, expired_device.id]) == {device.id}
 
 
 async def test_purchase_unknown_to_the_store_ends_pro(check_pro, purchase_verifier, clock):

@@ -1,5 +1,6 @@
 """Verifies StoreKit 2 transactions and reads their state from the App Store Server API."""
 
+import asyncio
 from dataclasses import replace
 from datetime import datetime, timedelta
 from typing import Literal
@@ -27,6 +28,10 @@ logger = structlog.get_logger(__name__)
 PRODUCTION_URL = "https://api.storekit.apple.com"
 SANDBOX_URL = "https://api.storekit-sandbox.apple.com"
 API_TOKEN_LIFETIME = timedelta(minutes=5)
+# Below the service's `STORE_TIMEOUT_SECONDS`, which would cancel the fallback to the signature.
+CONFIRMATION_TIMEOUT_SECONDS = 3
+# The API can learn of a transaction later than the phone does.
+MAX_API_LAG = timedelta(days=1)
 ENTITLEMENTS_BY_PRODUCT_ID = {
     "monthly": Entitlement.MONITOR_PRO,
     "yearly": Entitlement.MONITOR_PRO,
@@ -73,7 +78,7 @@ class StatusResponse(StoreModel):
     data: list[SubscriptionGroup]
 
 
-class ErrorResponse(StoreModel):
+class ApiError(StoreModel):
     error_code: int
 
 
@@ -90,7 +95,7 @@ class AppStoreVerifier:
         signed_state = self._read_transaction(evidence.token)
         try:
             # A transaction that was signed before a refund still verifies, so the API decides.
-            return await self.recheck_purchase(signed_state, now)
+            return await self._confirm_purchase(signed_state, now)
         except StoreUnavailableError as error:
             if signed_state.expires_at is not None and signed_state.expires_at <= now:
                 raise  # Only the API knows whether the subscription renewed.
@@ -114,6 +119,23 @@ class AppStoreVerifier:
             # Apple's own response fails when this server's root certificate is out of date.
             raise StoreUnavailableError(f"API response failed verification: {error}") from error
         return replace(state, verified_at=now)
+
+    async def _confirm_purchase(self, signed_state: PurchaseState, now: datetime) -> PurchaseState:
+        """Return the API's state. Raise `StoreUnavailableError` if it predates `signed_state`."""
+        is_recent = now - signed_state.verified_at < MAX_API_LAG
+        try:
+            async with asyncio.timeout(CONFIRMATION_TIMEOUT_SECONDS):
+                state = await self.recheck_purchase(signed_state, now)
+        except TimeoutError as error:
+            raise StoreUnavailableError("API request timed out") from error
+        except InvalidEvidenceError as error:
+            if is_recent:
+                raise StoreUnavailableError("API lacks a recently signed purchase") from error
+            raise
+        has_earlier_expiry = (state.expires_at or now) < (signed_state.expires_at or now)
+        if is_recent and has_earlier_expiry and not state.is_active:
+            raise StoreUnavailableError("API lacks a recently signed renewal")
+        return state
 
     def _read_subscription(self, response: StatusResponse, reference: str) -> PurchaseState:
         subscriptions = {
@@ -183,7 +205,7 @@ class AppStoreVerifier:
 
 def _is_unknown_purchase(response: httpx2.Response) -> bool:
     try:
-        error = ErrorResponse.model_validate_json(response.content)
+        error = ApiError.model_validate_json(response.content)
     except ValidationError:
         return False
     return error.error_code in UNKNOWN_PURCHASE_ERROR_CODES

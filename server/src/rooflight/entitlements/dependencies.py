@@ -15,7 +15,7 @@ class ProRequiredError(ForbiddenError):
 
 async def get_pro_device_id(device: CurrentDevice, resources: AppResources) -> UUID:
     if device.id not in await recheck_subscriptions(resources, [device.id]):
-        raise ProRequiredError("The device has no monitorPro entitlement")
+        raise ProRequiredError("device has no monitorPro entitlement")
     return device.id
 
 

@@ -27,6 +27,7 @@ from rooflight.entitlements.verifier import (
     Evidence,
     InvalidEvidenceError,
     PurchaseState,
+    Store,
     StoreUnavailableError,
 )
 from rooflight.errors import UnauthorizedError
@@ -95,7 +96,8 @@ async def apply_evidence(
             for purchase in verified:
                 await link_purchase(connection, device_id, purchase)
     except IntegrityError as error:
-        raise UnauthorizedError("The device was deleted during the request") from error
+        # The device was deleted after it was authenticated.
+        raise UnauthorizedError from error
 
     # A phone omits a purchase after a refund, but also while it is signed out of the store.
     is_held = (Purchase.device_id == device_id) & IS_ACTIVE
@@ -145,15 +147,20 @@ async def _recheck_purchases(resources: Resources, *conditions: ColumnElement[bo
     """Update the matching purchases from their stores. An unanswered one keeps its last state."""
     now = resources.services.clock.get_current_time()
     semaphore = asyncio.Semaphore(MAX_CONCURRENT_RECHECKS)
+    # Their remaining purchases are skipped, so a hanging store delays a batch by one timeout.
+    timed_out_stores: set[Store] = set()
 
     async def recheck_purchase(purchase: PurchaseState) -> PurchaseState | None:
         try:
-            # The timeout includes the wait for the semaphore, so it bounds the whole batch.
-            async with asyncio.timeout(STORE_TIMEOUT_SECONDS), semaphore:
+            async with semaphore, asyncio.timeout(STORE_TIMEOUT_SECONDS):
+                if purchase.store in timed_out_stores:
+                    return None
                 return await resources.services.purchase_verifier.recheck_purchase(purchase, now)
         except InvalidEvidenceError:
             return replace(purchase, is_active=False, verified_at=now)
         except (StoreUnavailableError, TimeoutError) as error:
+            if isinstance(error, TimeoutError):
+                timed_out_stores.add(purchase.store)
             logger.warning(
                 "purchase.recheck_failed", store=purchase.store.value, reason=repr(error)
             )
