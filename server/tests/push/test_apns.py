@@ -78,6 +78,7 @@ async def test_expired_provider_token_is_replaced_for_a_second_attempt(create_se
         (400, "DeviceTokenNotForTopic", PushOutcome.REJECTED),
         (413, "PayloadTooLarge", PushOutcome.REJECTED),
         (403, "InvalidProviderToken", PushOutcome.RETRY_LATER),
+        (400, "IdleTimeout", PushOutcome.RETRY_LATER),
         (429, "TooManyRequests", PushOutcome.RETRY_LATER),
         (503, "Shutdown", PushOutcome.RETRY_LATER),
         (502, None, PushOutcome.RETRY_LATER),

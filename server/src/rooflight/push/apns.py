@@ -108,7 +108,8 @@ def _parse_response(response: httpx2.Response) -> PushResult:
         reason = f"HTTP {response.status_code}"
     if reason in DEAD_TOKEN_REASONS:
         return PushResult(PushOutcome.DEAD_TOKEN, reason)
-    if response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
+    # `IdleTimeout` has status 400, but concerns the connection and not the message.
+    if response.status_code == HTTPStatus.TOO_MANY_REQUESTS or reason == "IdleTimeout":
         return PushResult(PushOutcome.RETRY_LATER, reason)
     # 403 is a credential error: the message is deliverable once an operator corrects the key.
     if response.is_server_error or response.status_code == HTTPStatus.FORBIDDEN:
