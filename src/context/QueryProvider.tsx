@@ -24,7 +24,8 @@ function createQueryClient(onSaveError: () => void): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', staleTime: Infinity, gcTime: Infinity, retry: false },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // No screen reads a finished mutation after it unmounts, so none stays cached for long.
+      mutations: { networkMode: 'always', gcTime: 1000 },
     },
     mutationCache: new MutationCache({
       onError: (_error, _variables, _context, mutation) => {
