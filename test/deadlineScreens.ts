@@ -46,8 +46,9 @@ export async function chooseDueDate(dueDate: string) {
   );
 }
 
+/** Finds the switch by label: Testing Library's role query does not match Android's switch. */
 export async function setSwitch(name: string, value: boolean) {
-  fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  fireEvent(await screen.findByLabelText(name), 'valueChange', value);
 }
 
 export function expectScheduledReminders(
