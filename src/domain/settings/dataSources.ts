@@ -8,7 +8,6 @@ export const dataSources = [
     datasets: [
       { name: 'forHireDrivers', url: `${NYC_DATASET_URL}xjfq-wh2d` },
       { name: 'medallionDrivers', url: `${NYC_DATASET_URL}jb3k-j3gp` },
-      { name: 'greenCabDrivers', url: `${NYC_DATASET_URL}5tub-eh45` },
       { name: 'forHireVehicles', url: `${NYC_DATASET_URL}8wbx-tsch` },
       { name: 'authorizedMedallions', url: `${NYC_DATASET_URL}rhe8-mgbb` },
       { name: 'inactiveMedallions', url: `${NYC_DATASET_URL}jgtb-hmpg` },

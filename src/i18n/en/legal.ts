@@ -47,7 +47,6 @@ export const legal = {
     datasets: {
       forHireDrivers: 'Active for-hire drivers',
       medallionDrivers: 'Active yellow cab drivers',
-      greenCabDrivers: 'Active green cab drivers',
       forHireVehicles: 'Active for-hire vehicles',
       authorizedMedallions: 'Authorized medallions',
       inactiveMedallions: 'Inactive medallions',

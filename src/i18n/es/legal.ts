@@ -50,7 +50,6 @@ export const legal: Translation<typeof english> = {
     datasets: {
       forHireDrivers: 'Conductores activos de vehículos de alquiler',
       medallionDrivers: 'Conductores activos de taxis amarillos',
-      greenCabDrivers: 'Conductores activos de taxis verdes',
       forHireVehicles: 'Vehículos de alquiler activos',
       authorizedMedallions: 'Medallones autorizados',
       inactiveMedallions: 'Medallones inactivos',
