@@ -1,7 +1,8 @@
+import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { createTestServices } from '../test/createTestServices';
-import { launchApp, pressButton, renderApp } from '../test/renderApp';
+import { launchApp, pressButton, renderApp, restartApp, setAppState } from '../test/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -24,6 +25,13 @@ test('start-up does not wait for a server that never answers', async () => {
   jest.spyOn(services.api, 'sendRequestAs').mockReturnValue(new Promise(() => undefined));
   await launchApp(services);
   expect(await screen.findByRole('tab', { name: 'Monitor' })).toBeOnTheScreen();
+});
+
+test('an app that unmounted in the background is in the foreground on its next mount', async () => {
+  const services = await renderApp();
+  setAppState('background');
+  await restartApp(services);
+  expect(focusManager.isFocused()).toBe(true);
 });
 
 test('a crash in rendering shows a message, and its retry returns to the app', async () => {

@@ -45,6 +45,9 @@ export function QueryProvider({ children }: PropsWithChildren): ReactElement {
 
   useEffect(() => {
     onlineManager.setEventListener((setOnline) => networkStatus.subscribe(setOnline));
+    // When Android recreates the activity, `focusManager` keeps its state and this component can
+    // mount after the change to `active`.
+    focusManager.setFocused(AppState.currentState !== 'background');
     const subscription = AppState.addEventListener('change', (state) =>
       focusManager.setFocused(state === 'active'),
     );
