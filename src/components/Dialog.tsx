@@ -1,11 +1,12 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { Button } from './Button';
 import { Column } from './Layout';
+import { ModalOverlay } from './ModalOverlay';
 import { Text } from './Text';
 
 interface DialogProps {
@@ -13,10 +14,7 @@ interface DialogProps {
   onDismiss: () => void;
 }
 
-/**
- * Shown while it is mounted. The native modal takes Android's back button and the screen reader's
- * focus, and its content keeps the contexts of the screen that renders it.
- */
+/** Shown while it is mounted. Its content keeps the contexts of the screen that renders it. */
 export function Dialog({
   title,
   onDismiss,
@@ -24,31 +22,16 @@ export function Dialog({
 }: PropsWithChildren<DialogProps>): ReactElement {
   const colors = useColors();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
-      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={onDismiss}
-          style={StyleSheet.absoluteFill}
-        />
-        <View style={[styles.surface, { backgroundColor: colors.surface }]}>
-          <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-            <Text role="heading" variant="screenTitle">
-              {title}
-            </Text>
-            {children}
-          </ScrollView>
-        </View>
+    <ModalOverlay accessibilityLabel={title} onDismiss={onDismiss} style={styles.overlay}>
+      <View style={[styles.surface, { backgroundColor: colors.surface }]}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          <Text role="heading" variant="screenTitle">
+            {title}
+          </Text>
+          {children}
+        </ScrollView>
       </View>
-    </Modal>
+    </ModalOverlay>
   );
 }
 
@@ -92,7 +75,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, justifyContent: 'center', padding: spacing.screen },
+  overlay: { justifyContent: 'center', padding: spacing.screen },
   surface: { maxHeight: '88%', borderRadius: radii.sheet },
   content: { gap: spacing.md, padding: spacing.screen },
 });

@@ -69,10 +69,12 @@ export function SwitchRow({ value, onChange, ...content }: SwitchRowProps): Reac
   return (
     <RowContent {...content}>
       <Switch
-        aria-label={content.title}
+        // The native switch ignores `aria-label`.
+        accessibilityLabel={content.title}
         hitSlop={spacing.md}
         value={value}
         onValueChange={onChange}
+        style={styles.switch}
       />
     </RowContent>
   );
@@ -89,5 +91,7 @@ export function DetailRow({ label, value }: { label: string; value: string }): R
 
 const styles = StyleSheet.create({
   row: { paddingVertical: spacing.md },
+  // On iOS the default is `flex-start`.
+  switch: { alignSelf: 'center' },
   detail: { rowGap: 0, columnGap: spacing.lg },
 });

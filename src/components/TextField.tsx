@@ -42,6 +42,8 @@ export function TextField<Values extends FieldValues>({
         onChangeText={onChange}
         onBlur={onBlur}
         error={error !== undefined}
+        // iOS scrolls a multiline input above the keyboard only if the input itself does not scroll.
+        scrollEnabled={inputProps.multiline ? false : undefined}
         outlineStyle={styles.outline}
         contentStyle={inputProps.multiline && styles.multiline}
         style={{ backgroundColor: colors.surface }}

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { Icon, type IconName } from '../components/Icon';
 import { Text } from '../components/Text';
@@ -17,12 +17,19 @@ const tabIcons: Record<keyof TabParamList, IconName> = {
   Settings: 'settings-outline',
 };
 
+// iOS has no trait for the `tablist` and `tab` roles. VoiceOver announces the native children of a
+// `tabbar` as tabs, and Android rejects that role.
+const tabListProps = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar', collapsable: false },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
   return (
     <View
-      role="tablist"
+      {...tabListProps}
       style={[
         styles.bar,
         {

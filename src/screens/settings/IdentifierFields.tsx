@@ -61,6 +61,8 @@ export function IdentifierFields({ form, mode, focusField }: IdentifierFieldsPro
             autoComplete="off"
             autoCorrect={false}
             returnKeyType={nextField ? 'next' : 'done'}
+            // The iOS number pad gets a toolbar button, whose default label is always English.
+            inputAccessoryViewButtonLabel={t('common.continue')}
             submitBehavior={nextField ? 'submit' : 'blurAndSubmit'}
             onSubmitEditing={nextField && (() => form.setFocus(nextField))}
           />

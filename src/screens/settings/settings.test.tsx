@@ -71,6 +71,11 @@ test('a mode that stops checking a saved plate says so', async () => {
   expect(await screen.findByText(/tickets are not checked in this mode/)).toBeOnTheScreen();
 });
 
+test('a switch has its label in the prop that the native view reads', async () => {
+  await renderSettings();
+  expect(await screen.findByRole('switch')).toHaveProp('accessibilityLabel', 'Notifications');
+});
+
 test('a data source opens its official page', async () => {
   await renderSettings();
   await pressButton('Data sources');
