@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildTicketNewAlert } from '../../../dev/memoryApi/cannedAlerts';
 import { buildDriverResult } from '../../../dev/memoryApi/cannedResults';
 import type { TestServices } from '../../../test/createTestServices';
 import { seedEnabledNotifications } from '../../../test/factories/deadlines';
 import { launchApp, openTab, pressButton, restartApp, setAppState } from '../../../test/renderApp';
+import { enterText, selectOption, submitForm } from '../../../test/settingsActions';
 import { createSubscriberServices, launchSubscriberApp } from '../../../test/subscriberApp';
 import { getQueryKey } from '../../domain/monitor/checkRequests';
 import { en } from '../../i18n/en';
@@ -36,8 +37,8 @@ function findUnreadBadge() {
 async function changePlate(plate: string) {
   await openTab('Settings');
   await pressButton(/Edit profile/);
-  fireEvent.changeText(await screen.findByLabelText(en.profile.fields.plateNumber.label), plate);
-  await pressButton('Save');
+  await enterText(en.profile.fields.plateNumber.label, plate);
+  await submitForm('Save');
   await screen.findByRole('tab', { name: 'Settings' });
 }
 
@@ -73,8 +74,8 @@ describe('target', () => {
       createSubscriberServices({ profile: { applicationNumber: '6100001' } }),
     );
     await openTab('Settings');
-    fireEvent.press(await screen.findByText(en.profile.mode));
-    fireEvent.press(await screen.findByText(en.profile.modes.candidate.title));
+    await pressButton(en.profile.mode);
+    await selectOption(/getting my license/);
     await waitFor(() => expect(getTargetQueryKeys(services)).toEqual(['application:6100001']));
   });
 
@@ -82,7 +83,7 @@ describe('target', () => {
     const services = await launchSubscriberApp();
     act(() => services.networkStatus.setOnline(false));
     await openTab('Settings');
-    fireEvent.press(await screen.findByText('Español'));
+    await selectOption('Español');
     await screen.findByRole('tab', { name: 'Ajustes' });
     expect(getTarget(services)?.language).toBe('en');
     act(() => services.networkStatus.setOnline(true));

@@ -59,10 +59,12 @@ function StatusContent(): ReactElement {
     case 'overdue':
     case 'unconfirmed':
       return (
-        <StatusChip
-          tone="warning"
-          label={t(`alerts.autoCheck.${status.state}`, { date: formatMonthDay(status.since) })}
-        />
+        <Column style={styles.warning}>
+          <StatusChip
+            tone="warning"
+            label={t(`alerts.autoCheck.${status.state}`, { date: formatMonthDay(status.since) })}
+          />
+        </Column>
       );
   }
 }
@@ -79,4 +81,5 @@ export function AutoCheckStatus(): ReactElement {
 
 const styles = StyleSheet.create({
   status: { flexGrow: 1, flexShrink: 1, marginBottom: spacing.xs },
+  warning: { marginRight: spacing.xs },
 });
