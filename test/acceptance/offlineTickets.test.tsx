@@ -4,7 +4,7 @@ import { driverProfile } from '../factories/checks';
 import { launchApp, pressButton, renderApp } from '../renderApp';
 
 // The list renders further rows from a timer.
-jest.useFakeTimers({ advanceTimers: true });
+jest.useFakeTimers();
 
 test('offline, Tickets shows the saved list under a banner and disables Check now', async () => {
   const services = await renderApp({ profile: driverProfile });

@@ -4,7 +4,7 @@ import { driverProfile } from '../factories/checks';
 import { pressButton, renderApp } from '../renderApp';
 
 // The list renders further rows from a timer.
-jest.useFakeTimers({ advanceTimers: true });
+jest.useFakeTimers();
 
 async function checkTickets() {
   const services = await renderApp({ profile: driverProfile });

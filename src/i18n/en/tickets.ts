@@ -10,7 +10,7 @@ export const tickets = {
   amountDue: '{{amount}} due',
   amountDueAtLeast: 'at least {{amount}} due',
   inJudgment: '{{amount}} in judgment',
-  noneOpen: 'No open tickets found for {{plate}} ({{state}})',
+  noneOpen: 'No open tickets found for {{plate}}\u00a0({{state}})',
   publicationDelay: 'A new ticket can take a week or two to appear.',
   overview: {
     balance: 'City records show {{amount}} in unpaid tickets.',

@@ -12,7 +12,7 @@ export const tickets: Translation<typeof english> = {
   amountDue: '{{amount}} por pagar',
   amountDueAtLeast: 'al menos {{amount}} por pagar',
   inJudgment: '{{amount}} con fallo judicial',
-  noneOpen: 'No aparecen multas pendientes de {{plate}} ({{state}})',
+  noneOpen: 'No aparecen multas pendientes de {{plate}}\u00a0({{state}})',
   publicationDelay: 'Una multa nueva puede tardar una o dos semanas en aparecer.',
   overview: {
     balance: 'La ciudad muestra {{amount}} en multas sin pagar.',

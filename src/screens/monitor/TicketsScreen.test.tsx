@@ -18,7 +18,7 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue
 jest.mock('expo-linking', () => ({ openURL: jest.fn().mockResolvedValue(true) }));
 
 // The list renders further rows from a timer.
-jest.useFakeTimers({ advanceTimers: true });
+jest.useFakeTimers();
 
 async function openTickets(result = buildTicketsResult({ checkedAt: getPastTimestamp(1) })) {
   const services = await launchApp(await createServicesWithResults([result]));
