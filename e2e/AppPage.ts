@@ -21,6 +21,8 @@ export class AppPage {
     });
     await this.page.addInitScript((initialEntries) => {
       if (localStorage.length === 0) Object.assign(localStorage, initialEntries);
+      // Without it, NetInfo uses the `offline` event, which every Chromium build sends.
+      Reflect.deleteProperty(Navigator.prototype, 'connection');
     }, entries);
     await this.page.goto('/');
     await expect(this.page.getByRole('heading').first()).toBeVisible();

@@ -10,7 +10,7 @@ function saveScreenshot(page: Page, directoryName: string, stateName: string) {
   return page.screenshot({
     path: `out/screenshots/${directoryName}/${stateName}.png`,
     animations: 'disabled',
-    style: '[aria-label="Open dev menu"] { display: none; }',
+    style: '[aria-label="Open dev menu"], .__expo_fast_refresh { display: none; }',
   });
 }
 
@@ -54,8 +54,11 @@ export async function captureScreen(page: Page, language: Language, stateName: s
     await largeTextStyle.evaluate((element: Element) => element.remove());
   }
 
-  // The rule concerns scrolling with a keyboard in a browser, which a phone does not have.
+  // Legacy mode saves opening a second page, which only cross-origin frames need.
+  // The disabled rule concerns scrolling with a keyboard in a browser, which a phone does not have.
   const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .disableRules('scrollable-region-focusable')
     .analyze();
   const findings = violations
