@@ -45,7 +45,7 @@ function UnlockedContent({ navigation, route }: ScreenProps<'Alerts'>): ReactEle
   return (
     <>
       <Inbox isAwaitingAlert={pushedAlertId !== undefined} onOpenAlert={openAlert} />
-      {dialogAlert && isFocused && (
+      {dialogAlert && (
         <RemovedIdentifierDialog alert={dialogAlert} onDismiss={() => setDialogAlert(null)} />
       )}
     </>
