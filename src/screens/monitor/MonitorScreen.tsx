@@ -4,11 +4,13 @@ import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { checkKindsByMode } from '../../domain/monitor/checkRequests';
 import { useEntitlements } from '../../hooks/billing/useEntitlements';
+import { useNotificationStatus } from '../../hooks/deadlines/useNotifications';
 import { useCheckRunner } from '../../hooks/monitor/useCheckRunner';
 import { useCheckStates } from '../../hooks/monitor/useCheckStates';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useProfile } from '../../hooks/useProfile';
 import { AlertsButton } from '../alerts/AlertsButton';
+import { NotificationBanner } from '../deadlines/NotificationBanner';
 import { ApplicationChecklist } from './ApplicationChecklist';
 import { OfflineBanner } from './CheckBanners';
 import { CheckCard, EmptyCheckCard } from './CheckCard';
@@ -22,6 +24,7 @@ export function MonitorScreen(): ReactElement {
   const wording = useCheckWording();
   const { mode } = useProfile();
   const { monitorPro } = useEntitlements();
+  const notificationStatus = useNotificationStatus();
   const { checkStates, savedResultsQuery } = useCheckStates();
   const checks = checkKindsByMode[mode].map((kind) => checkStates[kind]);
   const runner = useCheckRunner(
@@ -40,6 +43,7 @@ export function MonitorScreen(): ReactElement {
         <>
           <OfflineBanner hasResults={checks.some(({ result }) => result)} />
           <OverviewCard checks={checks} runner={runner} />
+          {notificationStatus === 'blocked' && <NotificationBanner />}
           <DriverModeOffer result={checkStates.application.result} />
           {checks.map((check) =>
             check.request ? (

@@ -18,7 +18,8 @@ function HeaderCheckButton({ runner }: { runner: CheckRunner }): ReactElement {
   const { loading, ...buttonProps } = runner.buttonProps;
   return loading ? (
     <ActivityIndicator
-      aria-label={t('monitor.checking')}
+      accessible
+      accessibilityLabel={t('monitor.checking')}
       color={colors.onHero}
       style={{ width: TOUCH_TARGET_SIZE }}
     />
