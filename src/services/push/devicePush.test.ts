@@ -23,6 +23,7 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
 }));
 
 const library = jest.mocked(Notifications);
@@ -187,3 +188,15 @@ describe('reminders', () => {
     expect(library.dismissAllNotificationsAsync).toHaveBeenCalled();
   });
 });
+
+test.each([
+  ['ios', 1],
+  ['android', 0],
+] as const)(
+  'clearing on %s unregisters from server pushes %i times',
+  async (platform, expectedCallCount) => {
+    jest.replaceProperty(Platform, 'OS', platform);
+    await createDevicePush().clearAllNotifications();
+    expect(library.unregisterForNotificationsAsync).toHaveBeenCalledTimes(expectedCallCount);
+  },
+);

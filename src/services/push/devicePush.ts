@@ -127,6 +127,8 @@ export function createDevicePush(): Push {
     async clearAllNotifications() {
       await Notifications.cancelAllScheduledNotificationsAsync();
       await Notifications.dismissAllNotificationsAsync();
+      // On Android this call needs the network, and its rejection would fail an offline deletion.
+      if (Platform.OS === 'ios') await Notifications.unregisterForNotificationsAsync();
     },
   };
 }

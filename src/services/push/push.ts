@@ -33,6 +33,9 @@ export interface Push {
   /** Replaces a scheduled reminder that has the same id. */
   scheduleReminder(reminder: ScheduledReminder): Promise<void>;
   cancelReminder(reminderId: string): Promise<void>;
-  /** Cancels every scheduled reminder and removes every displayed notification. */
+  /**
+   * Cancels every scheduled reminder and removes every displayed notification. On iOS it also stops
+   * server pushes until the next `getToken`.
+   */
   clearAllNotifications(): Promise<void>;
 }
