@@ -1,7 +1,7 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ThemeProvider, useTheme } from 'react-native-paper';
 import { Calendar, en, es, registerTranslation } from 'react-native-paper-dates';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { useColors } from '../hooks/useColors';
 import { useLanguage } from '../hooks/useFormatters';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { ModalOverlay } from './ModalOverlay';
 import { Text } from './Text';
 
 // Plain `es` abbreviates the weekdays as in Spain, with X for Wednesday.
@@ -48,57 +49,43 @@ export function DatePicker({
   });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <View style={[styles.fill, { backgroundColor: colors.backdrop }]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.fill} />
-        <View
-          style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
-        >
-          <Row justify="space-between" style={styles.header}>
-            <Text
-              role="heading"
-              variant="screenTitle"
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-            >
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              color="onSurface"
-              accessibilityLabel={t('common.close')}
-              onPress={onClose}
+    <ModalOverlay accessibilityLabel={title} onDismiss={onClose} style={styles.overlay}>
+      <View
+        style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
+      >
+        <Row justify="space-between" style={styles.header}>
+          <Text role="heading" variant="screenTitle" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            {title}
+          </Text>
+          <IconButton
+            icon="close"
+            color="onSurface"
+            accessibilityLabel={t('common.close')}
+            onPress={onClose}
+          />
+        </Row>
+        <View testID="calendar" style={styles.calendar}>
+          <ThemeProvider theme={calendarTheme}>
+            <Calendar
+              mode="single"
+              locale={`${language}-US`}
+              date={value ? parseCalendarDate(value) : undefined}
+              validRange={minimumDate ? { startDate: parseCalendarDate(minimumDate) } : undefined}
+              onChange={({ date }) => {
+                void selectionAsync();
+                if (date) onSelect(toCalendarDate(date));
+                onClose();
+              }}
             />
-          </Row>
-          <View testID="calendar" style={styles.calendar}>
-            <ThemeProvider theme={calendarTheme}>
-              <Calendar
-                mode="single"
-                locale={`${language}-US`}
-                date={value ? parseCalendarDate(value) : undefined}
-                validRange={minimumDate ? { startDate: parseCalendarDate(minimumDate) } : undefined}
-                onChange={({ date }) => {
-                  void selectionAsync();
-                  if (date) onSelect(toCalendarDate(date));
-                  onClose();
-                }}
-              />
-            </ThemeProvider>
-          </View>
+          </ThemeProvider>
         </View>
       </View>
-    </Modal>
+    </ModalOverlay>
   );
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  overlay: { justifyContent: 'flex-end' },
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
   header: { paddingTop: spacing.md, paddingLeft: spacing.screen, paddingRight: spacing.xs },
   calendar: { height: CALENDAR_HEIGHT },

@@ -6,6 +6,8 @@ import { radii, spacing } from '../constants/theme';
 import { ToastContext, type Toast } from './ToastContext';
 
 const TOAST_DURATION_MS = 5000;
+// A screen reader's user needs longer to reach the action.
+const ACTION_TOAST_DURATION_MS = 10_000;
 // Clears the tab bar and a screen's footer button.
 const TOAST_BOTTOM_OFFSET = 72;
 
@@ -24,7 +26,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
           key={toast.sequenceNumber}
           visible
           accessibilityLiveRegion="none"
-          duration={TOAST_DURATION_MS}
+          duration={toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS}
           action={toast.action}
           onDismiss={() => setToast(null)}
           style={styles.snackbar}

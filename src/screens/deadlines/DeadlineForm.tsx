@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useForm, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, View, type ScrollView } from 'react-native';
+import { Keyboard, View, type ScrollView } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { DiscardChangesGuard } from '../../components/DiscardChangesGuard';
@@ -31,6 +31,7 @@ import { DeadlineTypeField } from './DeadlineTypeField';
 import { DueDateField } from './DueDateField';
 import { ReminderFields } from './ReminderFields';
 import { useDeadlineActions } from './useDeadlineActions';
+import { useDeadlineToast } from './useDeadlineToast';
 
 interface DeadlineFormProps {
   /** Undefined for a new deadline, which starts as `initialType`. */
@@ -47,6 +48,7 @@ export function DeadlineForm({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const showToast = useDeadlineToast();
   const createDeadline = useCreateDeadline();
   const updateDeadline = useUpdateDeadline();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -80,7 +82,7 @@ export function DeadlineForm({
   const saveValues = (values: DeadlineFormValues): void => {
     const input = toDeadlineInput(values);
     const onSuccess = (): void => {
-      AccessibilityInfo.announceForAccessibility(t('deadlines.form.saved'));
+      showToast({ message: t('deadlines.form.saved') });
       setIsFinished(true);
     };
     if (deadline) updateDeadline.mutate({ ...deadline, ...input }, { onSuccess });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DatePicker } from '../../components/DatePicker';
 import { FormField } from '../../components/FormField';
@@ -45,10 +45,7 @@ export function DueDateField({ control, isCompleted }: DueDateFieldProps): React
     >
       <Touchable
         aria-label={`${label}, ${valueText}`}
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsPickerOpen(true);
-        }}
+        onPress={() => setIsPickerOpen(true)}
         style={[
           styles.control,
           { backgroundColor: colors.surface, borderColor: colors.controlOutline },
