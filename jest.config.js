@@ -4,7 +4,7 @@ module.exports = {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/unmountAfterEach.js', '<rootDir>/test/setup.js'],
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|color))',
       '/node_modules/react-native-reanimated/plugin/',
