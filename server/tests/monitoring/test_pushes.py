@@ -214,7 +214,15 @@ async def test_retry_waits_for_the_delay_that_the_provider_asks_for(
     assert len(push_sender.attempts) == 1
 
 
-async def test_unsent_push_expires_with_its_day(pending_push, run_daily_job, push_sender):
+async def test_unsent_push_is_retried_after_midnight(subscriber, pending_push, run_due_tasks):
+    await run_due_tasks(timedelta(hours=19))
+
+    assert await subscriber.list_pushes() == [pending_push]
+
+
+async def test_unsent_push_expires_when_the_next_run_starts(
+    pending_push, run_daily_job, push_sender
+):
     await run_daily_job()
 
     assert push_sender.attempts == []

@@ -13,6 +13,7 @@ from sqlalchemy import select, update
 from rooflight.alerts.models import Push
 from rooflight.clock import get_new_york_date
 from rooflight.monitoring.models import Snapshot, Target, remove_push_token
+from rooflight.monitoring.schedule import get_run_start
 from rooflight.push.sender import (
     ApnsEnvironment,
     PushMessage,
@@ -87,9 +88,9 @@ async def _claim_pushes(resources: Resources) -> tuple[list[_Attempt], bool]:
 
 
 def _build_message(push: Push, target: Target, now: datetime) -> PushMessage | None:
-    """Return None if notifications are off, or the day whose cap counted `push` has ended."""
-    is_expired = get_new_york_date(push.created_at) < get_new_york_date(now)
-    if is_expired or target.push_token is None or target.push_platform is None:
+    """Return None if notifications are off, or the next day's run has started."""
+    expires_at = get_run_start(get_new_york_date(push.created_at) + timedelta(days=1))
+    if now >= expires_at or target.push_token is None or target.push_platform is None:
         return None
     environment = target.apns_environment
     return PushMessage(
