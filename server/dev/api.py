@@ -9,6 +9,7 @@ from dev.services import open_dev_services
 from dev.settings import DevSettings
 from dev.source.routes import router as source_router
 from rooflight.app import create_app
+from rooflight.garbage_collection import configure_garbage_collection
 
 configure_dev_logging()
 app = create_app(open_dev_services, DevSettings())
@@ -24,3 +25,4 @@ app.add_middleware(
     allow_headers=["*"],
     expose_headers=["Retry-After"],
 )
+configure_garbage_collection()

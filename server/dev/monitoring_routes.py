@@ -1,6 +1,5 @@
 """Development routes that start the daily run and show what it did."""
 
-import asyncio
 from typing import Annotated
 from uuid import UUID
 
@@ -9,13 +8,10 @@ from sqlalchemy import select
 
 from dev.daily_run import run_daily_job
 from dev.push_sender import list_recorded_pushes
-from rooflight.errors import ServiceUnavailableError
 from rooflight.monitoring.models import Target
 from rooflight.monitoring.summary import RunSummary
 from rooflight.resources import AppResources
 from rooflight.schemas import Schema
-
-RUN_TIMEOUT_SECONDS = 180
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
 
@@ -35,13 +31,7 @@ class TargetStatus(Schema):
 async def create_daily_run(
     resources: AppResources, device_id: Annotated[UUID | None, Query(alias="deviceId")] = None
 ) -> RunSummary:
-    try:
-        async with asyncio.timeout(RUN_TIMEOUT_SECONDS):
-            return await run_daily_job(resources, device_id)
-    except TimeoutError:
-        raise ServiceUnavailableError(
-            f"no worker finished in {RUN_TIMEOUT_SECONDS} seconds"
-        ) from None
+    return await run_daily_job(resources, device_id)
 
 
 @router.get("/devices/{device_id}/pushes")

@@ -1,6 +1,6 @@
 import os
 
-from pydantic import Field, HttpUrl
+from pydantic import Field, HttpUrl, PositiveFloat
 
 from migrations.provisioning import DEFAULT_DATABASE_URL, DEFAULT_REDIS_URL
 from rooflight.settings import DatabaseUrl, RedisUrl, Settings
@@ -17,5 +17,7 @@ class DevSettings(Settings):
 
     database_url: DatabaseUrl = DEFAULT_DATABASE_URL
     redis_url: RedisUrl = DEFAULT_REDIS_URL
+    # `POST /dev/daily-run` answers only when the worker has finished.
+    request_timeout_seconds: PositiveFloat = 180
     nyc_open_data_url: HttpUrl = Field(default_factory=build_stand_in_url)
     nys_open_data_url: HttpUrl = Field(default_factory=build_stand_in_url)

@@ -29,7 +29,9 @@ from migrations.provisioning import (
 from rooflight.app import create_app
 from rooflight.database import create_engine as create_async_engine
 from rooflight.devices.service import create_device
+from rooflight.garbage_collection import configure_garbage_collection
 from rooflight.logs import configure_logging
+from rooflight.public_data.soda import reader
 from rooflight.public_data.soda.adapter import open_public_data
 from rooflight.resources import create_redis
 from rooflight.services import Services
@@ -53,6 +55,10 @@ class RegisteredDevice:
 def pytest_configure():
     # The default formatter renders every local variable, which takes seconds per exception.
     structlog.dev.ConsoleRenderer.get_active().exception_formatter = structlog.dev.plain_traceback
+
+
+def pytest_collection_finish():
+    configure_garbage_collection()
 
 
 @pytest.fixture(scope="session")
@@ -109,6 +115,12 @@ def source(clock):
 
 
 @pytest.fixture
+def small_page_size(monkeypatch):
+    monkeypatch.setattr(reader, "PAGE_SIZE", 10)
+    return reader.PAGE_SIZE
+
+
+@pytest.fixture
 async def source_url(source):
     async with serve_source(source) as url:
         yield url
@@ -121,6 +133,7 @@ def settings(database_url, redis_url, source_url, empty_storage, tmp_path):
         redis_url=redis_url,
         nyc_open_data_url=source_url,
         nys_open_data_url=source_url,
+        request_timeout_seconds=60,
         attachment_directory=tmp_path / "attachments",
     )
 

@@ -126,3 +126,14 @@ async def test_request_with_an_incorrect_secret_does_not_count_for_the_device(po
     await post_report(SECOND_ADDRESS, device.headers | {"Authorization": "Bearer incorrect"})
 
     assert (await post_report(FIRST_ADDRESS, device.headers)).status_code == 202
+
+
+@pytest.mark.parametrize("limit_name", ["checks_per_device"])
+async def test_check_limit_holds_when_the_identifier_changes(device_client):
+    await device_client.post("/checks", json={"kind": "driver", "licenseNumber": "5100001"})
+
+    response = await device_client.post(
+        "/checks", json={"kind": "driver", "licenseNumber": "5100002"}
+    )
+
+    assert (response.status_code, response.json()["code"]) == (429, "rateLimited")

@@ -18,6 +18,7 @@ from rooflight.middleware import (
     AddressRateLimitMiddleware,
     BodyLimitMiddleware,
     RequestLogMiddleware,
+    RequestTimeoutMiddleware,
 )
 from rooflight.monitoring.router import router as monitoring_router
 from rooflight.resources import open_resources
@@ -57,6 +58,7 @@ def build_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(AddressRateLimitMiddleware)
+    app.add_middleware(RequestTimeoutMiddleware)
     app.add_middleware(RequestLogMiddleware)
     for router in ROUTERS:
         app.include_router(router)

@@ -1,5 +1,6 @@
 """ASGI middleware that runs before FastAPI reads a request's body."""
 
+import asyncio
 import time
 from dataclasses import dataclass
 from uuid import uuid4
@@ -70,6 +71,47 @@ class RequestLogMiddleware:
             status_code=status_code,
             duration_ms=get_elapsed_milliseconds(start_time),
         )
+
+
+@dataclass
+class RequestTimeoutMiddleware:
+    """Answers 503 and cancels a request with no response after `request_timeout_seconds`.
+
+    `asyncio.timeout` would answer only after the cancellation, for which psycopg waits up to
+    10 s on a server that does not respond.
+    """
+
+    app: ASGIApp
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] != "http":
+            await self.app(scope, receive, send)
+            return
+        resources = await get_resources(HTTPConnection(scope))
+        timeout_seconds = resources.settings.request_timeout_seconds
+        has_response_started = has_timed_out = False
+
+        async def send_unless_timed_out(message: Message) -> None:
+            nonlocal has_response_started
+            has_response_started = True
+            if not has_timed_out:
+                await send(message)
+
+        handler = asyncio.ensure_future(self.app(scope, receive, send_unless_timed_out))
+        try:
+            await asyncio.wait([handler], timeout=timeout_seconds)
+            if has_response_started or handler.done():
+                await handler
+                return
+        finally:
+            handler.cancel()
+        has_timed_out = True
+        logger.error("request.timed_out")
+        response = create_error_response(
+            503, ErrorCode.SERVICE_UNAVAILABLE, f"no response within {timeout_seconds} seconds"
+        )
+        await response(scope, receive, send)
+        await asyncio.wait([handler])
 
 
 @dataclass

@@ -13,13 +13,12 @@ from redis.backoff import NoBackoff
 from redis.exceptions import ConnectionError as RedisConnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
-from rooflight.database import create_engine
-from rooflight.rate_limits import RateLimiter
+from rooflight.database import create_authentication_engine, create_engine
+from rooflight.rate_limits import REDIS_TIMEOUT_SECONDS, RateLimiter
 from rooflight.services import Services, ServicesFactory
 from rooflight.settings import Settings
 from rooflight.task_queue import TaskQueue
 
-REDIS_TIMEOUT_SECONDS = 2
 REDIS_POOL_SIZE = 50
 
 
@@ -30,18 +29,21 @@ class Resources:
     session_factory: async_sessionmaker[AsyncSession]
     # Shares the sessions' pool. Saves the BEGIN and COMMIT round trips of a single statement.
     autocommit_engine: AsyncEngine
+    authentication_engine: AsyncEngine
     redis: Redis
     rate_limiter: RateLimiter
     task_queue: TaskQueue
 
 
-def create_redis(settings: Settings) -> Redis:
+def create_redis(
+    settings: Settings, timeout_seconds: float | None = REDIS_TIMEOUT_SECONDS
+) -> Redis:
     pool = BlockingConnectionPool.from_url(
         settings.redis_url,
         max_connections=REDIS_POOL_SIZE,
-        timeout=REDIS_TIMEOUT_SECONDS,
-        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
-        socket_timeout=REDIS_TIMEOUT_SECONDS,
+        timeout=timeout_seconds,
+        socket_connect_timeout=timeout_seconds,
+        socket_timeout=timeout_seconds,
         # One retry replaces a pooled connection that a Redis restart has closed.
         retry=Retry(NoBackoff(), retries=1, supported_errors=(RedisConnectionError,)),
     )
@@ -55,14 +57,21 @@ async def open_resources(
     async with AsyncExitStack() as stack:
         engine = create_engine(settings)
         stack.push_async_callback(engine.dispose)
+        authentication_engine = create_authentication_engine(settings)
+        stack.push_async_callback(authentication_engine.dispose)
         redis = await stack.enter_async_context(create_redis(settings))
+        # redis-py's timeouts cost a task and three timers per command, on every request.
+        limiter_redis = await stack.enter_async_context(
+            create_redis(settings, timeout_seconds=None)
+        )
         yield Resources(
             settings=settings,
             services=await stack.enter_async_context(open_services(settings, redis, engine)),
             session_factory=async_sessionmaker(engine, expire_on_commit=False),
             autocommit_engine=engine.execution_options(isolation_level="AUTOCOMMIT"),
+            authentication_engine=authentication_engine,
             redis=redis,
-            rate_limiter=RateLimiter(settings, redis),
+            rate_limiter=RateLimiter(settings, limiter_redis),
             task_queue=task_queue,
         )
 

@@ -9,6 +9,7 @@ from pydantic import (
     BaseModel,
     EmailStr,
     Field,
+    PositiveFloat,
     PositiveInt,
     SecretStr,
 )
@@ -54,6 +55,7 @@ class RateLimitSettings(BaseModel):
 
     requests_per_device: RateLimit = "240/minute"
     requests_per_address: RateLimit = "15000/minute"
+    checks_per_device: RateLimit = "300/hour"
     registrations_per_address: RateLimit = "1000/hour"
     refreshes_per_device: RateLimit = "60/hour"
     reports_per_device: RateLimit = "10/hour"
@@ -75,6 +77,8 @@ class DatabaseSettings(BaseSettings):
 
 class Settings(PublicDataSettings, DatabaseSettings):
     redis_url: RedisUrl
+    # The app's own timeout is 10 s, and the error response has to arrive before it.
+    request_timeout_seconds: PositiveFloat = 9
     daily_batch_size: PositiveInt = 500
     attachment_directory: Path = Path("var/attachments")
     rate_limit: RateLimitSettings = RateLimitSettings()

@@ -96,6 +96,17 @@ async def test_plate_at_the_ticket_limit_is_answered(source, factory, run_checks
     assert result.flags == ["balanceDue"]
 
 
+async def test_long_history_takes_one_request_beside_the_health_query(source, factory, run_check):
+    ticket = factory.build_ticket("AA")
+    source.tables[TICKETS].set_rows(
+        ticket | {"summons_number": str(index)} for index in range(10_000)
+    )
+
+    result = await run_check(build_tickets_body("AA"))
+
+    assert (result.open_ticket_count, source.request_count) == (10_000, 1 + 1)
+
+
 async def test_chunk_over_its_row_limit_fails_only_its_largest_plate(
     source, factory, run_checks, monkeypatch
 ):

@@ -11,7 +11,6 @@ from rooflight.public_data.soda.datasets import (
     MEDALLIONS,
     TICKETS,
 )
-from rooflight.public_data.soda.reader import PAGE_SIZE
 from rooflight.public_data.sources import SourceError
 
 PLATE = "T123456C"
@@ -141,16 +140,20 @@ async def test_renamed_column_is_an_error_and_not_a_null(source, run_check, colu
     assert isinstance(await run_check(BODIES[TICKETS]), SourceError)
 
 
-async def test_failed_second_page_gives_no_partial_total(source, factory, run_check):
-    source.tables[TICKETS].set_rows([factory.build_ticket(PLATE)] * (PAGE_SIZE + 1))
+async def test_failed_second_page_gives_no_partial_total(
+    source, factory, run_check, small_page_size
+):
+    source.tables[TICKETS].set_rows([factory.build_ticket(PLATE)] * (small_page_size + 1))
     source.fault = Fault(min_offset=1)
 
     assert isinstance(await run_check(BODIES[TICKETS]), SourceError)
 
 
-async def test_upload_between_pages_gives_no_partial_total(source, factory, run_check):
+async def test_upload_between_pages_gives_no_partial_total(
+    source, factory, run_check, small_page_size
+):
     await run_check(BODIES[TICKETS])
-    source.tables[TICKETS].set_rows([factory.build_ticket(PLATE)] * (PAGE_SIZE + 1))
+    source.tables[TICKETS].set_rows([factory.build_ticket(PLATE)] * (small_page_size + 1))
     source.barrier = ResponseBarrier()
     check = asyncio.create_task(run_check(BODIES[TICKETS]))
     await source.barrier.reached.wait()

@@ -2,7 +2,6 @@ import pytest
 
 from dev.source.server import Fault
 from rooflight.public_data.soda.datasets import MEDALLIONS, TICKETS
-from rooflight.public_data.soda.reader import PAGE_SIZE
 from rooflight.public_data.sources import SourceError
 
 PLATE = "T123456C"
@@ -61,10 +60,10 @@ async def test_repeated_summons_counts_once_with_its_highest_balance(add_ticket,
     assert (len(result.tickets), result.total_due_cents) == (1, 11_500)
 
 
-async def test_whole_history_is_read_across_pages(source, factory, run_check):
-    source.tables[TICKETS].set_rows(factory.build_ticket(PLATE) for _ in range(PAGE_SIZE + 1))
+async def test_whole_history_is_read_across_pages(source, factory, run_check, small_page_size):
+    source.tables[TICKETS].set_rows(factory.build_ticket(PLATE) for _ in range(small_page_size + 1))
 
-    assert (await run_check(BODY)).total_due_cents == (PAGE_SIZE + 1) * 11_500
+    assert (await run_check(BODY)).total_due_cents == (small_page_size + 1) * 11_500
 
 
 async def test_tickets_are_sorted_by_date_with_unusable_dates_last(add_ticket, run_check):

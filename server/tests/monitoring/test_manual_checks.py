@@ -41,12 +41,13 @@ async def test_manual_check_of_an_unmonitored_plate_is_not_stored(subscriber):
 
 async def test_free_check_runs_only_the_authentication_query(device_client, resources):
     statements = []
-    event.listen(
-        resources.autocommit_engine.sync_engine,
-        "before_cursor_execute",
-        lambda statement, **_: statements.append(statement),
-        named=True,
-    )
+    for engine in (resources.authentication_engine, resources.autocommit_engine):
+        event.listen(
+            engine.sync_engine,
+            "before_cursor_execute",
+            lambda statement, **_: statements.append(statement),
+            named=True,
+        )
 
     response = await device_client.post(
         "/checks", json={"kind": "tickets", "plate": "T123456C", "state": "NY"}

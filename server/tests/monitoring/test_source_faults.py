@@ -6,7 +6,6 @@ from dev.source.rows import build_vin
 from dev.source.server import Fault
 from rooflight.monitoring.daily_run import RETRY_DELAY
 from rooflight.public_data.soda import datasets
-from rooflight.public_data.soda.reader import PAGE_SIZE
 
 LICENSE_LISTS = (*datasets.DRIVER_LISTS, datasets.FHV_VEHICLES)
 
@@ -49,10 +48,10 @@ async def test_source_error_keeps_the_results_and_the_last_run_time(
 
 
 async def test_failure_on_the_second_page_delays_the_alert_to_the_retry(
-    new_subscriber, run_daily_job, run_due_tasks, source
+    new_subscriber, run_daily_job, run_due_tasks, source, small_page_size
 ):
     source.tables[datasets.TICKETS].add_rows(
-        *(source.row_factory.build_ticket(new_subscriber.plate) for _ in range(PAGE_SIZE + 1))
+        *(source.row_factory.build_ticket(new_subscriber.plate) for _ in range(small_page_size + 1))
     )
     await new_subscriber.save_target()
     ticket = new_subscriber.add_ticket()
@@ -63,7 +62,7 @@ async def test_failure_on_the_second_page_delays_the_alert_to_the_retry(
     source.fault = None
     await run_due_tasks(RETRY_DELAY)
 
-    assert result_after_failure["openTicketCount"] == PAGE_SIZE + 1
+    assert result_after_failure["openTicketCount"] == small_page_size + 1
     [alert] = await new_subscriber.list_alerts()
     assert alert["summonsNumber"] == ticket["summons_number"]
 

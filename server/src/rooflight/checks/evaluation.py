@@ -34,8 +34,8 @@ from rooflight.public_data.sources import (
     is_absent,
 )
 
-# The app's own timeout is 10 s, and the error response has to arrive before it.
-INTERACTIVE_LIMITS = LookupLimits(timeout_seconds=8, max_concurrent_requests=8)
+# Leaves a burst 2 s of queueing within `request_timeout_seconds`, whose error names no source.
+INTERACTIVE_LIMITS = LookupLimits(timeout_seconds=7, max_concurrent_requests=8)
 BACKGROUND_LIMITS = LookupLimits(timeout_seconds=120, max_concurrent_requests=5)
 # The DMV signal is optional, so a hanging state portal must not use up a daily batch's timeout.
 DMV_TIMEOUT_SECONDS = 15

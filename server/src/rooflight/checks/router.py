@@ -3,9 +3,10 @@ from typing import Annotated
 from fastapi import APIRouter, Depends
 from fastapi.security import HTTPAuthorizationCredentials
 
-from rooflight.checks.cooldown import start_cooldown
+from rooflight.checks.cooldown import enforce_cooldown
 from rooflight.checks.schemas import CheckRequest, CheckResult
-from rooflight.devices.dependencies import CurrentDevice, device_secret_scheme
+from rooflight.devices.dependencies import authenticate_request, device_secret_scheme
+from rooflight.devices.service import AuthenticatedDevice
 from rooflight.monitoring.service import run_manual_check
 from rooflight.resources import AppResources
 
@@ -15,7 +16,7 @@ router = APIRouter(tags=["checks"])
 @router.post("/checks")
 async def create_check(
     request: CheckRequest,
-    device: CurrentDevice,
+    device: Annotated[AuthenticatedDevice, Depends(authenticate_request)],
     authorization: Annotated[HTTPAuthorizationCredentials, Depends(device_secret_scheme)],
     resources: AppResources,
 ) -> CheckResult:
@@ -23,5 +24,7 @@ async def create_check(
 
     Errors: 429 `cooldown` with `Retry-After`, 503 `sourceUnavailable`, 422 `tooManyTickets`.
     """
-    await start_cooldown(resources.redis, device.id, authorization.credentials, request)
+    # Replaces `requests_per_device`. The cooldown alone does not limit changing identifiers.
+    await resources.rate_limiter.enforce_limit("checks_per_device", str(device.id))
+    await enforce_cooldown(resources.rate_limiter, device.id, authorization.credentials, request)
     return await run_manual_check(resources, device, request)

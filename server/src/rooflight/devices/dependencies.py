@@ -12,7 +12,7 @@ device_id_scheme = APIKeyHeader(name="X-Device-Id", scheme_name="deviceId", auto
 device_secret_scheme = HTTPBearer(scheme_name="deviceSecret", auto_error=False)
 
 
-async def get_current_device(
+async def authenticate_request(
     resources: AppResources,
     device_id_header: Annotated[str | None, Depends(device_id_scheme)],
     authorization: Annotated[HTTPAuthorizationCredentials | None, Depends(device_secret_scheme)],
@@ -23,7 +23,12 @@ async def get_current_device(
         device_id = UUID(device_id_header)
     except ValueError:
         raise UnauthorizedError from None
-    device = await authenticate_device(resources, device_id, authorization.credentials)
+    return await authenticate_device(resources, device_id, authorization.credentials)
+
+
+async def get_current_device(
+    resources: AppResources, device: Annotated[AuthenticatedDevice, Depends(authenticate_request)]
+) -> AuthenticatedDevice:
     # Counted after authentication, so that knowing a device's id does not exhaust its limit.
     await resources.rate_limiter.enforce_limit("requests_per_device", str(device.id))
     return device

@@ -6,6 +6,7 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, exists, select, update
 from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.exc import DBAPIError
 
 from rooflight.clock import get_new_york_date
 from rooflight.devices.models import Device
@@ -63,7 +64,19 @@ async def authenticate_device(
     resources: Resources, device_id: UUID, secret: str
 ) -> AuthenticatedDevice:
     """Verify `secret` and update the device's last-seen date, or raise `UnauthorizedError`."""
-    async with resources.autocommit_engine.connect() as connection:
+    try:
+        return await _verify_credential(resources, device_id, secret)
+    except DBAPIError as error:
+        if not error.connection_invalidated:
+            raise
+    # PostgreSQL had closed the pooled connection, and the pool now replaces all of them.
+    return await _verify_credential(resources, device_id, secret)
+
+
+async def _verify_credential(
+    resources: Resources, device_id: UUID, secret: str
+) -> AuthenticatedDevice:
+    async with resources.authentication_engine.connect() as connection:
         row = (await connection.execute(SELECT_CREDENTIAL, {"device_id": device_id})).first()
         if row is None or not hmac.compare_digest(row.secret_hash, hash_secret(secret)):
             raise UnauthorizedError

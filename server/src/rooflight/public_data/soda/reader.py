@@ -12,14 +12,23 @@ from rooflight.public_data.soda.client import SodaClient, build_in_condition, bu
 from rooflight.public_data.soda.datasets import Dataset
 from rooflight.public_data.soda.fields import Row, get_text
 from rooflight.public_data.soda.health import StatisticsCache, verify_health
-from rooflight.public_data.sources import Lookup, LookupBudget, Outcome, RowLimitError, SourceError
+from rooflight.public_data.sources import (
+    MAX_TICKETS_PER_PLATE,
+    Lookup,
+    LookupBudget,
+    Outcome,
+    RowLimitError,
+    SourceError,
+)
 
 K = TypeVar("K", bound=Hashable)
 T = TypeVar("T")
 
 # Keeps a URL under the 8,192 characters that gateways commonly allow.
 KEYS_PER_REQUEST = 250
-PAGE_SIZE = 5_000
+# Pages are sequential, so one page holds the history of any plate within the limit.
+PAGE_SIZE = MAX_TICKETS_PER_PLATE + 1
+MAX_ROWS_PER_KEY = 5_000
 MAX_ROWS_PER_CHUNK = 50_000
 
 
@@ -30,7 +39,7 @@ class Query(Generic[K, T]):
     get_key: Callable[[Row], K]
     parse_row: Callable[[Row], T]
     keys_per_request: int = KEYS_PER_REQUEST
-    max_rows_per_key: int = PAGE_SIZE
+    max_rows_per_key: int = MAX_ROWS_PER_KEY
 
 
 def build_column_query(dataset: Dataset, column: str) -> Query[str, Row]:
