@@ -6,7 +6,7 @@ import type { ScheduledReminder } from '../../src/domain/deadlines/reminders';
 import { formattersByLanguage } from '../../src/i18n/formatters';
 import type { NotificationPermission } from '../../src/services/push/push';
 import { deviceServices, fakePush } from '../devEnvironment';
-import { saveSampleDeadlines } from '../sampleDeadlines';
+import { seedSampleDeadlines } from '../sampleDeadlines';
 import { useDevMenu } from './DevMenuContext';
 import { DevAction, DevSection } from './DevSection';
 
@@ -39,7 +39,7 @@ export function NotificationSection(): ReactElement {
     <DevSection title="Deadlines and notifications">
       <DevAction
         title="Add sample deadlines"
-        onRun={() => saveSampleDeadlines(deviceServices.database).then(restartApp)}
+        onRun={() => seedSampleDeadlines(deviceServices.database).then(restartApp)}
       />
       <SwitchRow
         title="Refuse the permission prompt"

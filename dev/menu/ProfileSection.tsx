@@ -9,7 +9,7 @@ import { useDevMenu } from './DevMenuContext';
 import { DevAction, DevSection } from './DevSection';
 
 /** Also completes onboarding on a fresh install. */
-async function saveSampleProfile(values: SampleProfile['values']): Promise<void> {
+async function seedSampleProfile(values: SampleProfile['values']): Promise<void> {
   const { storage, generateId } = deviceServices;
   await writeStoredValue(storage, storedProfile, {
     id: generateId(),
@@ -35,7 +35,7 @@ export function ProfileSection(): ReactElement {
             description={
               values.applicationNumber ?? `${values.tlcLicenseNumber}, ${values.plateNumber}`
             }
-            onRun={() => saveSampleProfile(values).then(restartApp)}
+            onRun={() => seedSampleProfile(values).then(restartApp)}
           />
         ))}
     </DevSection>

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radii, spacing, TOUCH_TARGET_SIZE, type ColorName } from '../constants/theme';
+import {
+  DISABLED_OPACITY,
+  radii,
+  spacing,
+  TOUCH_TARGET_SIZE,
+  type ColorName,
+} from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -95,5 +101,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.button,
   },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

@@ -10,7 +10,6 @@ interface CardProps extends PropsWithChildren {
   onPress?: () => void;
   accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
-  testID?: string;
 }
 
 export function Card({ onPress, style, ...viewProps }: CardProps): ReactElement {

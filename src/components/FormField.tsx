@@ -1,6 +1,6 @@
-import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
 
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
@@ -18,9 +18,7 @@ export function FormField({
   error,
   children,
 }: PropsWithChildren<FormFieldProps>): ReactElement {
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error ?? null);
 
   return (
     <Column gap="xs">

@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Badge } from 'react-native-paper';
 
-import { fontFamilies, TOUCH_TARGET_SIZE, type ColorName } from '../constants/theme';
+import {
+  DISABLED_OPACITY,
+  fontFamilies,
+  TOUCH_TARGET_SIZE,
+  type ColorName,
+} from '../constants/theme';
 import { useColors } from '../hooks/useColors';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -56,6 +61,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
   badge: { position: 'absolute', top: 3, right: 2, fontFamily: fontFamilies.bold, fontSize: 11 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { spacing } from '../constants/theme';
 
 interface LayoutProps extends ViewProps {
+  /** Applies to both axes. `style` overrides one with `rowGap` or `columnGap`. */
   gap?: keyof typeof spacing;
   align?: FlexStyle['alignItems'];
   justify?: FlexStyle['justifyContent'];
@@ -23,7 +24,12 @@ export function Column({
     <View
       {...viewProps}
       style={[
-        { gap: spacing[gap], alignItems: align, justifyContent: justify },
+        {
+          rowGap: spacing[gap],
+          columnGap: spacing[gap],
+          alignItems: align,
+          justifyContent: justify,
+        },
         fill && styles.fill,
         style,
       ]}

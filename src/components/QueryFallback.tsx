@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Skeleton } from './Skeleton';
 import { StateMessage } from './StateMessage';
 
-/** Stands in for content until all `queries` have data: a skeleton, or an error with a retry. */
+/** Replaces content until all `queries` have data: a skeleton, or an error with a retry. */
 export function QueryFallback({ queries }: { queries: UseQueryResult<unknown>[] }): ReactElement {
   const { t } = useTranslation();
   const failedQueries = queries.filter((query) => query.isError);

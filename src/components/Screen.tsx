@@ -4,10 +4,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../constants/theme';
 import { useColors } from '../hooks/useColors';
+import { useRefreshColors } from '../hooks/useRefreshColors';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 /** The margins and gap of a screen's content, for a list's `contentContainerStyle`. */
 export const screenContentStyle = { flexGrow: 1, padding: spacing.screen, gap: spacing.md };
+
+export const screenFooterStyle = {
+  gap: spacing.sm,
+  paddingHorizontal: spacing.screen,
+  paddingVertical: spacing.md,
+};
 
 interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
@@ -19,7 +26,7 @@ interface ScreenProps extends ScreenHeaderProps {
   refresh?: { refreshing: boolean; onRefresh: () => void };
 }
 
-/** The frame of every screen: the navy header and the sheet that rises into it. */
+/** The layout of every screen: the header, the content sheet and an optional footer. */
 export function Screen({
   children,
   footer,
@@ -29,6 +36,7 @@ export function Screen({
   ...headerProps
 }: ScreenProps): ReactElement {
   const colors = useColors();
+  const refreshColors = useRefreshColors();
   const insets = useSafeAreaInsets();
   // The tab bar already covers the bottom inset.
   const bottomInset = headerProps.kind === 'tab' ? 0 : insets.bottom;
@@ -48,18 +56,14 @@ export function Screen({
               ref={scrollViewRef}
               contentContainerStyle={screenContentStyle}
               keyboardShouldPersistTaps="handled"
-              refreshControl={
-                refresh && (
-                  <RefreshControl {...refresh} tintColor={colors.primary} colors={[colors.hero]} />
-                )
-              }
+              refreshControl={refresh && <RefreshControl {...refresh} {...refreshColors} />}
             >
               {children}
             </ScrollView>
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && <View style={screenFooterStyle}>{footer}</View>}
         </View>
       </View>
     </KeyboardAvoidingView>
@@ -74,5 +78,4 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
   },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
 });

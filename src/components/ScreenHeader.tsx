@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -12,7 +12,7 @@ export interface ScreenHeaderProps {
   title: string;
   /** `stack` has a back arrow, `modal` a close button, and `tab` neither. */
   kind?: 'stack' | 'modal' | 'tab';
-  /** One `IconButton`. */
+  /** One `IconButton` or a compact indicator. */
   headerAction?: ReactNode;
 }
 
@@ -23,9 +23,11 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // The left side grows to this width, which centers a title that leaves enough free space.
+  const [actionWidth, setActionWidth] = useState(TOUCH_TARGET_SIZE);
   return (
     <Row justify="space-between" style={styles.header}>
-      <Row style={styles.side}>
+      <Row style={[styles.side, { flexGrow: 1, maxWidth: actionWidth }]}>
         {kind !== 'tab' && (
           <IconButton
             icon={kind === 'modal' ? 'close' : 'chevron-back'}
@@ -44,7 +46,11 @@ export function ScreenHeader({
       >
         {title}
       </Text>
-      <Row justify="flex-end" style={styles.side}>
+      <Row
+        justify="flex-end"
+        onLayout={({ nativeEvent }) => setActionWidth(Math.round(nativeEvent.layout.width))}
+        style={styles.side}
+      >
         {headerAction}
       </Row>
     </Row>

@@ -7,7 +7,7 @@ import { useColors } from '../hooks/useColors';
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 export function Text({

@@ -79,6 +79,8 @@ export const radii = { control: 12, button: 14, card: 18, sheet: 24, pill: 999 }
 
 export const TOUCH_TARGET_SIZE = 44;
 
+export const DISABLED_OPACITY = 0.45;
+
 /** Text in the header, the tab bar and rings has a fixed area, so it scales less than body text. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
 

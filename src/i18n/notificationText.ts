@@ -13,9 +13,9 @@ export function getChannelNames(t: TFunction): ChannelNames {
 
 /** The body names the date and not the days left, so it stays true when it is read days later. */
 export function getReminderText(
-  { deadlineTitle, dueDate }: Pick<Reminder, 'deadlineTitle' | 'dueDate'>,
   t: TFunction,
   { formatWeekdayDate }: Formatters,
+  { deadlineTitle, dueDate }: Pick<Reminder, 'deadlineTitle' | 'dueDate'>,
 ): ReminderText {
   return {
     title: deadlineTitle,

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { darkColors, type Colors } from '../constants/theme';
 import { ProfileContext } from '../context/ProfileContext';
 import { useEntitlementsQuery } from '../hooks/billing/useEntitlements';
-import { useDeletionRequestQuery, useServiceResumption } from '../hooks/settings/useDataDeletion';
+import { useDeletionRequest, useServiceResumption } from '../hooks/settings/useDataDeletion';
 import { usePendingDeletionSync } from '../hooks/settings/usePendingDeletionSync';
 import { useColors } from '../hooks/useColors';
 import { useProfileQuery } from '../hooks/useProfile';
@@ -35,7 +35,7 @@ export function RootNavigator(): ReactElement | null {
   const colors = useColors();
   const profileQuery = useProfileQuery();
   const entitlementsQuery = useEntitlementsQuery();
-  const deletionRequestQuery = useDeletionRequestQuery();
+  const deletionRequestQuery = useDeletionRequest();
   const profile = profileQuery.data;
   const language = profile?.language;
   usePendingDeletionSync();

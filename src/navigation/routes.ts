@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 
 import type { PaidFeature } from '../domain/billing/entitlements';
+import type { ReportSubject, SupportReport } from '../domain/support/supportReport';
 import type { DeadlineParamList } from './deadlineRoutes';
 import type { ExamParamList } from './examRoutes';
 import type { MonitorParamList } from './monitorRoutes';
@@ -25,8 +26,7 @@ export type MainParamList = MonitorParamList &
     /** With `pushedAlertId`, the inbox opens that alert once it is on the phone. */
     Alerts: { pushedAlertId?: string } | undefined;
     Paywall: { feature: PaidFeature };
-    /** `details` is plain text about the question or result, for the optional details file. */
-    SupportReport: { topic: 'general' | 'question' | 'checkResult'; details?: string };
+    SupportReport: ReportSubject;
   };
 
 export type ScreenProps<RouteName extends keyof MainParamList> = NativeStackScreenProps<

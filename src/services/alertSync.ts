@@ -55,7 +55,7 @@ export async function uploadReads({ api, database }: Services): Promise<{ hasMor
   return { hasMore: alertIds.length === READ_BATCH_SIZE };
 }
 
-/** Brings the deadline alerts in line with the saved deadlines at `now`. */
+/** Inserts and deletes deadline alerts to match the saved deadlines at `now`. */
 export async function reconcileDeadlineAlerts(
   { database, storage }: Services,
   now: Date,

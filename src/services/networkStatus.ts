@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 
 import type { Unsubscribe } from './emitter';
 
@@ -10,6 +11,10 @@ export interface NetworkStatus {
 export function createNetworkStatus(): NetworkStatus {
   // NetInfo's reachability probe contacts a Google host on iOS. This must precede any other call.
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  // iOS reports no network change while the app is in the background.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
+  });
   return {
     subscribe: (listener) =>
       NetInfo.addEventListener((state) => listener(state.isConnected !== false)),

@@ -5,7 +5,7 @@ import type { NetworkStatus } from './networkStatus';
 import type { Push } from './push/push';
 import type { KeyValueStorage, SecureStorage } from './storage/storage';
 
-/** Everything that reaches outside JavaScript. The entry point builds it and hands it to `App`. */
+/** The app's I/O dependencies. The entry point builds them and passes them to `App`. */
 export interface Services {
   api: ApiClient;
   database: Database;

@@ -28,7 +28,7 @@ export interface Verification {
   receivedAt: Date;
 }
 
-// Each verification spends store API quota, and a driver opens the app many times a day.
+// Each verification consumes store API quota, and a driver opens the app many times a day.
 const VERIFICATION_LIFETIME_MS = 6 * 60 * 60 * 1000;
 
 export function isVerificationCurrent(

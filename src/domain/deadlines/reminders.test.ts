@@ -174,7 +174,7 @@ describe('getNextTriggerTime', () => {
 describe('listElapsedReminders', () => {
   const deadline = buildDeadline({ dueDate: '2027-01-16', reminderOffsetsDays: [30, 7, 1] });
 
-  test('it lists the reminders whose time has come', () => {
+  test('it lists the reminders whose trigger time has passed', () => {
     expect(listElapsedReminders([deadline], buildReminderPreferences(), now)).toMatchObject([
       { offsetDays: 30 },
       { offsetDays: 7 },

@@ -84,8 +84,8 @@ export function getNextTriggerTime(
 }
 
 /**
- * Returns the reminders of open deadlines whose time has come, oldest first. An offset that had
- * already passed when its deadline was last saved is skipped.
+ * Returns the reminders of open deadlines whose trigger time has passed, oldest first. An offset
+ * that had already passed when its deadline was last saved is skipped.
  */
 export function listElapsedReminders(
   deadlines: Deadline[],
@@ -107,7 +107,7 @@ interface ScheduleInput {
   monitorPro: boolean;
   hasPermission: boolean;
   now: Date;
-  /** Words a reminder in the user's language. */
+  /** Returns the localized text of `reminder`. */
   getText: (reminder: Reminder) => ReminderText;
 }
 

@@ -98,7 +98,7 @@ function evaluateConditions(
   }
 }
 
-/** Returns what keeps `result` from being clear at `now`, most serious first. */
+/** Returns the findings of `result` at `now`, most serious first. */
 export function listFindings(
   result: CheckResult,
   savedResults: SavedResults,

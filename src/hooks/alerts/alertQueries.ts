@@ -1,7 +1,5 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
 
-export const RETRY_INTERVAL_MS = 30_000;
-
 export const alertQueryKeys = {
   savedAlerts: ['savedAlerts'],
   monitoringState: ['monitoringState'],

@@ -1,11 +1,12 @@
 import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+import { RETRY_INTERVAL_MS } from '../../constants/sync';
 import { useServices } from '../../context/ServicesContext';
 import { downloadAlerts } from '../../services/alertSync';
 import { useEntitlements } from '../billing/useEntitlements';
 import { useSaveResults } from '../monitor/useSavedResults';
-import { alertQueryKeys, enqueueRefetch, RETRY_INTERVAL_MS } from './alertQueries';
+import { alertQueryKeys, enqueueRefetch } from './alertQueries';
 
 // A daily run that finds no change sends no signal to an app that stays open.
 const POLL_INTERVAL_MS = 15 * 60 * 1000;

@@ -1,6 +1,7 @@
-import { focusManager, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import { RETRY_INTERVAL_MS } from '../../constants/sync';
 import { useServices } from '../../context/ServicesContext';
 import { reconcileDeadlineAlerts, uploadReads } from '../../services/alertSync';
 import { subscribeToAlertSignals } from '../../services/api/alertSocket';
@@ -9,12 +10,11 @@ import { useProDeviceId } from '../billing/useEntitlementSync';
 import { useDeadlines } from '../deadlines/useDeadlines';
 import { useCheckAttempts } from '../monitor/useCheckAttempts';
 import { useNow } from '../useClock';
+import { useIsInForeground } from '../useIsInForeground';
 import { useIsOnline } from '../useIsOnline';
-import { alertQueryKeys, RETRY_INTERVAL_MS } from './alertQueries';
+import { alertQueryKeys } from './alertQueries';
 import { useAlertDownload, useRefreshAlerts } from './useAlertDownload';
 import { useTargetUpload } from './useTargetUpload';
-
-const subscribeToFocus = (listener: () => void): (() => void) => focusManager.subscribe(listener);
 
 /** Downloads alerts after a socket signal, a push and a manual check. */
 function useDownloadTriggers(): void {
@@ -22,7 +22,7 @@ function useDownloadTriggers(): void {
   const refreshAlerts = useRefreshAlerts();
   const deviceId = useProDeviceId();
   const isOnline = useIsOnline();
-  const isInForeground = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+  const isInForeground = useIsInForeground();
   const attempts = useCheckAttempts();
   const settledCheckCount = attempts.some(({ isPending }) => isPending) ? 0 : attempts.length;
 
@@ -76,7 +76,7 @@ function useDeadlineAlertSync(): void {
   }, [deadlines, monitorPro, now, reconcileAlerts, services]);
 }
 
-/** Keeps the server's target, the daily results and the inbox in step with this phone. */
+/** Synchronizes the target, the daily results and the inbox between the server and this phone. */
 export function useMonitoringSync(): void {
   useTargetUpload();
   useAlertDownload();

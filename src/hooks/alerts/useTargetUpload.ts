@@ -1,16 +1,18 @@
 import { skipToken, useQuery, type QueryFunctionContext } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 
+import { RETRY_INTERVAL_MS } from '../../constants/sync';
 import { useServices } from '../../context/ServicesContext';
 import type { ConfirmedTarget, Target } from '../../domain/alerts/monitoringState';
 import { getQueryKey, listCheckRequests } from '../../domain/monitor/checkRequests';
 import { sendTarget } from '../../services/api/monitoringApi';
 import { updateMonitoringState } from '../../services/database/monitoringState';
+import { TaskQueue } from '../../services/taskQueue';
 import { useProDeviceId } from '../billing/useEntitlementSync';
 import { useNotificationStatus } from '../deadlines/useNotifications';
 import { useSavedResults } from '../monitor/useSavedResults';
 import { useProfile } from '../useProfile';
-import { alertQueryKeys, enqueueRefetch, RETRY_INTERVAL_MS } from './alertQueries';
+import { alertQueryKeys, enqueueRefetch } from './alertQueries';
 import { useMonitoringState } from './useMonitoringState';
 
 // The server drops a token that a push service rejects, so an unchanged target is sent again too.
@@ -49,7 +51,7 @@ export function useTargetUpload(): void {
   const deviceId = useProDeviceId();
   const savedResultsQuery = useSavedResults();
   const push = usePushRegistration(deviceId);
-  const lastUploadRef = useRef<Promise<unknown>>(Promise.resolve());
+  const [uploadQueue] = useState(() => new TaskQueue());
   const { language } = profile;
   const checks = listCheckRequests(profile, savedResultsQuery.data);
   const queryKeys = checks.map(getQueryKey);
@@ -59,7 +61,7 @@ export function useTargetUpload(): void {
     target: ConfirmedTarget,
     { client, signal }: QueryFunctionContext,
   ): Promise<null> {
-    const upload = lastUploadRef.current.then(async () => {
+    return uploadQueue.enqueueTask(async () => {
       if (signal.aborted) return null;
       await sendTarget(api, { checks, language, push: target.push });
       await updateMonitoringState(database, { target });
@@ -68,8 +70,6 @@ export function useTargetUpload(): void {
       void enqueueRefetch(client, alertQueryKeys.alertDownload);
       return null;
     });
-    lastUploadRef.current = upload.catch(() => null);
-    return upload;
   }
 
   useQuery({

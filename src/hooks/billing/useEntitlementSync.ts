@@ -6,6 +6,7 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
+import { RETRY_INTERVAL_MS } from '../../constants/sync';
 import { useServices } from '../../context/ServicesContext';
 import {
   grantFeatures,
@@ -19,8 +20,7 @@ import { storedEntitlements } from '../../services/storage/storedEntitlements';
 import { readStoredValue } from '../../services/storage/storedValue';
 import { useUpdateStoredValue } from '../useStoredValue';
 
-const SYNC_QUERY_KEY = ['entitlementSync'];
-const RETRY_INTERVAL_MS = 30_000;
+const syncQueryKey = ['entitlementSync'];
 
 interface SyncResult {
   store: StoreEntitlements;
@@ -39,14 +39,14 @@ function useSyncQueryOptions(): UseQueryOptions<SyncResult> {
   );
 
   return {
-    queryKey: SYNC_QUERY_KEY,
+    queryKey: syncQueryKey,
     queryFn: async ({ client, signal }) => {
       const store = await billing.getEntitlements();
       const { monitorPro, examUnlock } = await readStoredValue(storage, storedEntitlements);
       const hasPurchases = store.evidence.length > 0 || monitorPro || examUnlock;
       if (!hasPurchases || signal.aborted) return { store, verification: null, needsRetry: false };
 
-      const previous = client.getQueryData<SyncResult>(SYNC_QUERY_KEY)?.verification ?? null;
+      const previous = client.getQueryData<SyncResult>(syncQueryKey)?.verification ?? null;
       const verification = await verifyEvidence(api, store.evidence, previous).catch(() => null);
       // A newer purchase or the deletion of all data aborts the sync, whose result is then stale.
       if (!signal.aborted) {
@@ -62,8 +62,8 @@ function useSyncQueryOptions(): UseQueryOptions<SyncResult> {
 
 /** Invalidation alone would join a first sync that is still waiting with older evidence. */
 async function restartSync(queryClient: QueryClient): Promise<void> {
-  await queryClient.cancelQueries({ queryKey: SYNC_QUERY_KEY });
-  void queryClient.invalidateQueries({ queryKey: SYNC_QUERY_KEY });
+  await queryClient.cancelQueries({ queryKey: syncQueryKey });
+  void queryClient.invalidateQueries({ queryKey: syncQueryKey });
 }
 
 /** Syncs at launch, in the foreground, on reconnection, on a store change and on registration. */
@@ -89,7 +89,7 @@ export function useProDeviceId(): string | null {
   return verification?.entitlements.monitorPro ? verification.deviceId : null;
 }
 
-/** Tells why a feature that the store lists is still locked. */
+/** Returns the reason why `feature` is locked although the store lists it. */
 export function useStoreStatus(feature: PaidFeature): { isPending: boolean; isRejected: boolean } {
   const { store, verification } = useQuery(useSyncQueryOptions()).data ?? {};
   const isOwnedInStore = store?.ownedFeatures.includes(feature) ?? false;

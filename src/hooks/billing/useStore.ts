@@ -9,21 +9,29 @@ import { useServices } from '../../context/ServicesContext';
 import type { Store } from '../../domain/billing/entitlements';
 import {
   getProductFeature,
+  subscriptionManagementUrls,
   type Catalog,
   type ProductId,
   type PurchaseOutcome,
 } from '../../domain/billing/products';
 import { verifyEvidence } from '../../services/api/entitlementsApi';
+import { useOpenLink } from '../useOpenLink';
 import { useGrantFeatures } from './useEntitlementSync';
 
 export type PurchaseMutation = UseMutationResult<PurchaseOutcome, Error, ProductId>;
-type RestoreOutcome = 'restored' | 'nothingFound' | 'rejected' | 'cancelled';
+export type RestoreOutcome = 'restored' | 'nothingFound' | 'rejected' | 'cancelled';
 
 export function useStore(): Store {
   return useServices().billing.store;
 }
 
-export function useCatalogQuery(): UseQueryResult<Catalog> {
+export function useOpenSubscriptionSettings(): () => void {
+  const store = useStore();
+  const openLink = useOpenLink();
+  return () => openLink(subscriptionManagementUrls[store]);
+}
+
+export function useCatalog(): UseQueryResult<Catalog> {
   const { billing } = useServices();
   return useQuery({
     queryKey: ['catalog'],

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../context/ServicesContext';
@@ -8,6 +8,7 @@ import { buildReminderSchedule } from '../../domain/deadlines/reminders';
 import { formattersByLanguage } from '../../i18n/formatters';
 import { getChannelNames, getReminderText } from '../../i18n/notificationText';
 import { reconcileReminders } from '../../services/push/reconcileReminders';
+import { TaskQueue } from '../../services/taskQueue';
 import { useEntitlements } from '../billing/useEntitlements';
 import { useProfile } from '../useProfile';
 import { useDeadlines } from './useDeadlines';
@@ -24,7 +25,7 @@ export function useReminderSync(): void {
   const deadlines = useDeadlines().data;
   const preferences = useReminderPreferences().data;
   const permission = useNotificationPermission().data;
-  const lastSyncRef = useRef(Promise.resolve());
+  const [syncQueue] = useState(() => new TaskQueue());
 
   useEffect(() => {
     // An input that is not read yet must not cancel the reminders on the device.
@@ -40,14 +41,14 @@ export function useReminderSync(): void {
         monitorPro,
         hasPermission: permission === 'granted',
         now: new Date(),
-        getText: (reminder) => getReminderText(reminder, t, formattersByLanguage[language]),
+        getText: (reminder) => getReminderText(t, formattersByLanguage[language], reminder),
       });
       await reconcileReminders(push, schedule, abortController.signal);
     };
     // Syncs run in order, so an older schedule never overwrites a newer one.
     const enqueueSync = (): void => {
-      lastSyncRef.current = lastSyncRef.current
-        .then(syncReminders)
+      syncQueue
+        .enqueueTask(syncReminders)
         .catch(() => showToast({ message: t('notifications.scheduleFailed') }));
     };
 
@@ -59,5 +60,5 @@ export function useReminderSync(): void {
       abortController.abort();
       unsubscribeFromFocus();
     };
-  }, [deadlines, i18n, language, monitorPro, permission, preferences, push, showToast]);
+  }, [deadlines, i18n, language, monitorPro, permission, preferences, push, showToast, syncQueue]);
 }

@@ -17,13 +17,13 @@ export function useMockTimer({ id, elapsedMs }: MockSession, onTimeUp: () => voi
   const { database } = useServices();
   const queryClient = useQueryClient();
   const isActive = useIsScreenActive();
-  const accumulatedMs = useRef(elapsedMs);
-  const resumedAt = useRef<number | null>(null);
+  const accumulatedMsRef = useRef(elapsedMs);
+  const resumedAtRef = useRef<number | null>(null);
   const handleTimeUp = useEffectEvent(onTimeUp);
 
   const getElapsedMs = useCallback(() => {
-    const runningMs = resumedAt.current === null ? 0 : performance.now() - resumedAt.current;
-    return Math.min(Math.round(accumulatedMs.current + runningMs), MOCK_DURATION_MS);
+    const runningMs = resumedAtRef.current === null ? 0 : performance.now() - resumedAtRef.current;
+    return Math.min(Math.round(accumulatedMsRef.current + runningMs), MOCK_DURATION_MS);
   }, []);
 
   useEffect(() => {
@@ -34,14 +34,14 @@ export function useMockTimer({ id, elapsedMs }: MockSession, onTimeUp: () => voi
         // The next checkpoint retries, and saving an answer reports a storage failure.
         .catch(() => undefined);
     };
-    resumedAt.current = performance.now();
+    resumedAtRef.current = performance.now();
     const checkpointInterval = setInterval(saveCheckpoint, CHECKPOINT_INTERVAL_MS);
-    const timeout = setTimeout(() => handleTimeUp(), MOCK_DURATION_MS - accumulatedMs.current);
+    const timeout = setTimeout(() => handleTimeUp(), MOCK_DURATION_MS - accumulatedMsRef.current);
     return () => {
       clearInterval(checkpointInterval);
       clearTimeout(timeout);
-      accumulatedMs.current = getElapsedMs();
-      resumedAt.current = null;
+      accumulatedMsRef.current = getElapsedMs();
+      resumedAtRef.current = null;
       saveCheckpoint();
     };
   }, [database, getElapsedMs, id, isActive, queryClient]);

@@ -4,7 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import { hasErrorCode } from '../../domain/apiError';
 import type { CheckResult } from '../../domain/monitor/checks';
 import type { CheckAttempt, CheckFailure } from '../../domain/monitor/checkState';
-import { sendCheck } from '../../services/api/checks';
+import { sendCheck } from '../../services/api/checksApi';
 import { useProfile } from '../useProfile';
 import { useSaveResults } from './useSavedResults';
 

@@ -8,8 +8,8 @@ import { hasErrorCode } from '../../domain/apiError';
 import type { CheckRequest } from '../../domain/monitor/checks';
 import type { CheckState } from '../../domain/monitor/checkState';
 import { startCooldown } from '../../services/database/checkCooldowns';
+import { useDeferredAnnouncement } from '../useAnnouncement';
 import { useIsOnline } from '../useIsOnline';
-import { useAnnouncement } from './useAnnouncement';
 import { useSendCheck } from './useCheckAttempts';
 
 type Trigger = 'button' | 'pull';
@@ -28,7 +28,7 @@ export function useCheckRunner(checks: readonly CheckState[], outcomeText: strin
   const showToast = useToast();
   const isOnline = useIsOnline();
   const { mutateAsync: sendCheck } = useSendCheck();
-  const announceOutcome = useAnnouncement(outcomeText);
+  const announceOutcome = useDeferredAnnouncement(outcomeText);
   const [activeTrigger, setActiveTrigger] = useState<Trigger | null>(null);
 
   /** Resolves with the remaining seconds of the cooldown that blocked the check, else 0. */

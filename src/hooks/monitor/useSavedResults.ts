@@ -16,14 +16,14 @@ import {
 } from '../../services/database/checkResults';
 import { useProfile } from '../useProfile';
 
-const ROOT_QUERY_KEY = 'checkResults';
+const QUERY_KEY_PREFIX = 'checkResults';
 
 /** Reads the saved results for the profile's current identifiers, whatever its mode. */
 export function useSavedResults(): UseQueryResult<SavedResults> {
   const { database } = useServices();
   const queryKeys = listQueryKeys(useProfile());
   return useQuery({
-    queryKey: [ROOT_QUERY_KEY, 'latest', queryKeys],
+    queryKey: [QUERY_KEY_PREFIX, 'latest', queryKeys],
     queryFn: () => readCheckResults(database, queryKeys),
   });
 }
@@ -32,7 +32,7 @@ export function useTrackedTickets(result: TicketsResult): UseQueryResult<Tracked
   const { database } = useServices();
   const { queryKey, plate } = result;
   return useQuery({
-    queryKey: [ROOT_QUERY_KEY, 'tickets', queryKey, plate],
+    queryKey: [QUERY_KEY_PREFIX, 'tickets', queryKey, plate],
     queryFn: () => readTickets(database, { queryKey, plate }),
     select: useCallback((saved: SavedTicket[]) => mergeTicketHistory(result, saved), [result]),
   });
@@ -47,7 +47,7 @@ export function useSaveResults(): (results: readonly CheckResult[]) => Promise<v
       await database.runTransaction(async (transaction) => {
         for (const result of results) await writeCheckResult(transaction, result);
       });
-      await queryClient.invalidateQueries({ queryKey: [ROOT_QUERY_KEY] });
+      await queryClient.invalidateQueries({ queryKey: [QUERY_KEY_PREFIX] });
     },
     [database, queryClient],
   );

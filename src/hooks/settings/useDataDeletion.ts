@@ -17,7 +17,7 @@ import { pendingDeletionsQueryKey } from './usePendingDeletionSync';
 const TOAST_EXTRA_OFFSET = 80;
 
 /** While the data is true, `DataDeletionScreen` replaces every other screen and background task. */
-export function useDeletionRequestQuery(): UseQueryResult<boolean> {
+export function useDeletionRequest(): UseQueryResult<boolean> {
   return useStoredValue(storedDeletionRequest);
 }
 

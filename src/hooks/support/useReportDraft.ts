@@ -4,7 +4,7 @@ import type { ReportDraft } from '../../domain/support/supportReport';
 import { storedReportDraft } from '../../services/storage/storedReportDraft';
 import { useStoredValue, useUpdateStoredValue } from '../useStoredValue';
 
-export function useReportDraftQuery(): UseQueryResult<ReportDraft | null> {
+export function useReportDraft(): UseQueryResult<ReportDraft | null> {
   return useStoredValue(storedReportDraft);
 }
 

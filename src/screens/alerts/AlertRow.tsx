@@ -1,3 +1,4 @@
+import compact from 'lodash/compact';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +14,7 @@ import type { AlertSection } from '../../domain/alerts/alertSections';
 import type { CheckWording } from '../../hooks/monitor/useCheckWording';
 import { useColors } from '../../hooks/useColors';
 import { useProfile } from '../../hooks/useProfile';
-import { joinPhrases } from '../monitor/text/joinPhrases';
+import { joinPhrases } from '../../i18n/joinPhrases';
 import { describeAlert, describeSubject } from './alertText';
 
 const formatterBySection = {
@@ -70,9 +71,13 @@ export const AlertRow = memo(function AlertRow({
 
   return (
     <Touchable
-      aria-label={[!isRead && t('alerts.unread'), title, message, caption, removalLabel]
-        .filter(Boolean)
-        .join('\n')}
+      aria-label={compact([
+        !isRead && t('alerts.unread'),
+        title,
+        message,
+        caption,
+        removalLabel,
+      ]).join('\n')}
       onPress={() => onOpen(alert)}
       style={[
         styles.row,

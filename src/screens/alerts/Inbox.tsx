@@ -1,6 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { RefreshControl, SectionList, StyleSheet } from 'react-native';
 
+import { Footnote } from '../../components/Footnote';
 import { QueryFallback } from '../../components/QueryFallback';
 import { screenContentStyle } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
@@ -11,9 +12,8 @@ import { useAlertDownload, useRefreshAlerts } from '../../hooks/alerts/useAlertD
 import { useAlerts } from '../../hooks/alerts/useAlerts';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useToday } from '../../hooks/useClock';
-import { useColors } from '../../hooks/useColors';
+import { useRefreshColors } from '../../hooks/useRefreshColors';
 import { NotificationBanner } from '../deadlines/NotificationBanner';
-import { Footnote } from '../monitor/Footnote';
 import { AlertRow, AlertSectionHeader } from './AlertRow';
 import { DownloadBanner, EmptyInbox, UnreadSummary } from './InboxStates';
 
@@ -27,7 +27,7 @@ interface InboxProps {
 }
 
 export function Inbox({ isAwaitingAlert, onOpenAlert }: InboxProps): ReactElement {
-  const colors = useColors();
+  const refreshColors = useRefreshColors();
   const wording = useCheckWording();
   const today = useToday();
   const { alertsQuery, loadMore } = useAlerts();
@@ -53,12 +53,7 @@ export function Inbox({ isAwaitingAlert, onOpenAlert }: InboxProps): ReactElemen
       contentContainerStyle={styles.content}
       onEndReached={loadMore}
       refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshInbox}
-          tintColor={colors.primary}
-          colors={[colors.hero]}
-        />
+        <RefreshControl refreshing={isRefreshing} onRefresh={refreshInbox} {...refreshColors} />
       }
       renderSectionHeader={({ section }) => (
         <AlertSectionHeader title={t(`alerts.sections.${section.key}`)} />

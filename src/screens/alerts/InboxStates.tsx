@@ -17,7 +17,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { useProfile } from '../../hooks/useProfile';
 import { profileFieldByKind } from '../monitor/checkKinds';
 
-/** Says why the inbox may be incomplete. */
+/** Shown while the device is offline or after a failed download. */
 export function DownloadBanner({ onRetry }: { onRetry: () => void }): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

@@ -14,7 +14,7 @@ interface RemovedIdentifierDialogProps {
   onDismiss: () => void;
 }
 
-/** Stands in for the result screen, which would show the record of another plate or license. */
+/** Replaces the result screen, which would show the record of another plate or license. */
 export function RemovedIdentifierDialog({
   alert,
   onDismiss,

@@ -3,11 +3,11 @@ import type { Tone } from '../../constants/theme';
 import { getAlertRequest, type Alert } from '../../domain/alerts/alert';
 import type { ApiSchemas } from '../../domain/apiSchemas';
 import type { CheckWording } from '../../hooks/monitor/useCheckWording';
-import { describeFinding, getViolationName } from '../../i18n/checkWording';
 import { formatMoney } from '../../i18n/formatters';
 import { getReminderText } from '../../i18n/notificationText';
-import { iconByKind } from '../monitor/checkKinds';
-import { describeRequest, getFindingTone } from '../monitor/text/resultText';
+import { checkIcons } from '../monitor/checkKinds';
+import { describeFinding, describeRequest, getFindingTone } from '../monitor/text/resultText';
+import { getViolationName } from '../monitor/text/ticketText';
 
 interface AlertDescription {
   title: string;
@@ -27,7 +27,7 @@ function describeNewTicket(
 ): AlertDescription {
   const { amountDueCents, issueDate } = alert;
   const violation = getViolationName(t, alert);
-  const icon = iconByKind.tickets;
+  const icon = checkIcons.tickets;
   if (!amountDueCents) {
     const title = t('alerts.ticket.new', { violation });
     return amountDueCents === null
@@ -45,9 +45,9 @@ function describeNewTicket(
   };
 }
 
-const appearanceByChange = {
+const changeAppearances = {
   cleared: { icon: 'checkmark-circle-outline', tone: 'success' },
-  amountPublished: { icon: iconByKind.tickets, tone: 'warning' },
+  amountPublished: { icon: checkIcons.tickets, tone: 'warning' },
   decreased: { icon: 'trending-down', tone: 'info' },
   interestAdded: { icon: 'trending-up', tone: 'neutral' },
   increased: { icon: 'trending-up', tone: 'warning' },
@@ -57,7 +57,7 @@ function classifyChange({
   amountDueCents,
   previousAmountDueCents,
   isInterestOnly,
-}: ApiSchemas['TicketChangedAlert']): keyof typeof appearanceByChange {
+}: ApiSchemas['TicketChangedAlert']): keyof typeof changeAppearances {
   if (amountDueCents === 0) return 'cleared';
   if (previousAmountDueCents === null) return 'amountPublished';
   if (amountDueCents < previousAmountDueCents) return 'decreased';
@@ -79,11 +79,11 @@ function describeChangedTicket(
             previousAmount: formatAmount(alert.previousAmountDueCents),
             amount,
           }),
-    ...appearanceByChange[change],
+    ...changeAppearances[change],
   };
 }
 
-/** Says what changed. */
+/** Returns the text, icon and tone of `alert`. */
 export function describeAlert(wording: CheckWording, alert: Alert): AlertDescription {
   const { t } = wording;
   switch (alert.kind) {
@@ -95,11 +95,11 @@ export function describeAlert(wording: CheckWording, alert: Alert): AlertDescrip
       return {
         title: t(`alerts.statusIssue.${alert.checkKind}`),
         message: alert.flags.map((flag) => describeFinding(t, alert.checkKind, flag)).join(' '),
-        icon: iconByKind[alert.checkKind],
+        icon: checkIcons[alert.checkKind],
         tone: getFindingTone(alert.flags[0]!),
       };
     case 'deadline': {
-      const { title, body } = getReminderText(alert, t, wording);
+      const { title, body } = getReminderText(t, wording, alert);
       return { title, message: body, icon: 'calendar-outline', tone: 'info' };
     }
   }

@@ -8,7 +8,7 @@ import type { PaidFeature } from '../../domain/billing/entitlements';
 import { getProductFeature, planIds, type PlanId } from '../../domain/billing/products';
 import { useEntitlements } from '../../hooks/billing/useEntitlements';
 import { useStoreStatus } from '../../hooks/billing/useEntitlementSync';
-import { useCatalogQuery, type PurchaseMutation } from '../../hooks/billing/useStore';
+import { useCatalog, type PurchaseMutation } from '../../hooks/billing/useStore';
 import { OwnedBanner, StatusBanner } from './OfferBanners';
 import { PlanPicker } from './PlanPicker';
 import { PurchaseButton } from './PurchaseButton';
@@ -26,7 +26,7 @@ export function Offer({ feature, variant, purchase }: OfferProps): ReactElement 
   const navigation = useNavigation();
   const isOwned = useEntitlements()[feature];
   const { isPending, isRejected } = useStoreStatus(feature);
-  const { data: catalog = {}, isFetching, isPaused, refetch } = useCatalogQuery();
+  const { data: catalog = {}, isFetching, isPaused, refetch } = useCatalog();
   const [selectedPlanId, setSelectedPlanId] = useState<PlanId>();
 
   const planId = selectedPlanId ?? planIds.find((id) => catalog[id]);

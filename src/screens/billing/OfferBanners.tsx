@@ -1,14 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import type { Action } from '../../components/Button';
 import type { PaidFeature } from '../../domain/billing/entitlements';
-import { subscriptionManagementUrls } from '../../domain/billing/products';
-import { useStore } from '../../hooks/billing/useStore';
-import { useOpenLink } from '../../hooks/useOpenLink';
-import { useOwnedDescription, useStoreName } from './useBillingText';
+import { useOwnedDescription, useStoreName } from '../../hooks/billing/useBillingText';
+import { useOpenSubscriptionSettings } from '../../hooks/billing/useStore';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const statusAppearances = {
   offline: { tone: 'neutral', icon: 'cloud-offline-outline' },
@@ -27,9 +25,7 @@ export function StatusBanner({ status, action }: StatusBannerProps): ReactElemen
   const { t } = useTranslation();
   const store = useStoreName();
   const title = t(`billing.${status}.title`);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
   return (
     <Banner
       {...statusAppearances[status]}
@@ -42,10 +38,9 @@ export function StatusBanner({ status, action }: StatusBannerProps): ReactElemen
 
 export function OwnedBanner({ feature }: { feature: PaidFeature }): ReactElement {
   const { t } = useTranslation();
-  const openLink = useOpenLink();
-  const managementUrl = subscriptionManagementUrls[useStore()];
+  const openSubscriptionSettings = useOpenSubscriptionSettings();
   const message = useOwnedDescription(feature);
-  const manageAction = { label: t('billing.manage'), onPress: () => openLink(managementUrl) };
+  const manageAction = { label: t('billing.manage'), onPress: openSubscriptionSettings };
   return (
     <Banner
       tone="success"

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card, HeroCard } from '../../components/Card';
+import { Footnote } from '../../components/Footnote';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { Column, Row } from '../../components/Layout';
@@ -90,9 +91,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
             ))}
           </Row>
         </Row>
-        <Text variant="caption" color="onSurfaceVariant" align="center">
-          {t('billing.freeFeatures')}
-        </Text>
+        <Footnote>{t('billing.freeFeatures')}</Footnote>
       </Column>
       <PurchaseCompletion feature={feature} />
     </Screen>

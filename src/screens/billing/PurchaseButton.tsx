@@ -3,10 +3,11 @@ import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { Footnote } from '../../components/Footnote';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import type { Product, ProductId } from '../../domain/billing/products';
-import { useStoreName } from './useBillingText';
+import { useStoreName } from '../../hooks/billing/useBillingText';
 
 interface PurchaseButtonProps extends Omit<ComponentProps<typeof Button>, 'label'> {
   productId: ProductId;
@@ -52,11 +53,7 @@ export function PurchaseButton({
         <Text variant="caption" align="center">
           {paymentTerms}
         </Text>
-        {cancellationTerms !== undefined && (
-          <Text variant="caption" color="onSurfaceVariant" align="center">
-            {cancellationTerms}
-          </Text>
-        )}
+        {cancellationTerms !== undefined && <Footnote>{cancellationTerms}</Footnote>}
       </Column>
     </Column>
   );

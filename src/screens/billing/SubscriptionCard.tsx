@@ -5,13 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import type { PaidFeature } from '../../domain/billing/entitlements';
-import { subscriptionManagementUrls } from '../../domain/billing/products';
+import { useOwnedDescription, useStoreName } from '../../hooks/billing/useBillingText';
 import { useEntitlements } from '../../hooks/billing/useEntitlements';
-import { useStore } from '../../hooks/billing/useStore';
-import { useOpenLink } from '../../hooks/useOpenLink';
+import { useOpenSubscriptionSettings } from '../../hooks/billing/useStore';
 import { featureIcons } from './featureIcons';
 import { RestoreButton } from './RestoreButton';
-import { useOwnedDescription, useStoreName } from './useBillingText';
 
 function FeatureRow({ feature }: { feature: PaidFeature }): ReactElement {
   const { t } = useTranslation();
@@ -32,9 +30,8 @@ function FeatureRow({ feature }: { feature: PaidFeature }): ReactElement {
 /** The state of both purchases, for Settings. */
 export function SubscriptionCard(): ReactElement {
   const { t } = useTranslation();
-  const openLink = useOpenLink();
   const { monitorPro } = useEntitlements();
-  const managementUrl = subscriptionManagementUrls[useStore()];
+  const openSubscriptionSettings = useOpenSubscriptionSettings();
   const store = useStoreName();
   return (
     <ListGroup>
@@ -45,7 +42,7 @@ export function SubscriptionCard(): ReactElement {
           title={t('billing.manage')}
           description={t('billing.manageDescription', { store })}
           trailingIcon="open-outline"
-          onPress={() => openLink(managementUrl)}
+          onPress={openSubscriptionSettings}
         />
       )}
       <FeatureRow feature="examUnlock" />

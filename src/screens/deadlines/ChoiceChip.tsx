@@ -5,7 +5,7 @@ import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { radii, spacing, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import { DISABLED_OPACITY, radii, spacing, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
 
 interface ChoiceChipProps {
@@ -67,5 +67,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.control,
   },
-  disabled: { opacity: 0.45 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

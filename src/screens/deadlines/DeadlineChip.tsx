@@ -14,7 +14,7 @@ import {
 import { useFormatters } from '../../hooks/useFormatters';
 
 // A completed deadline is gray, because green is reserved for what a public record confirms.
-const chipStyles: Record<DeadlineStatus, { tone: Tone; icon?: IconName }> = {
+const statusAppearances: Record<DeadlineStatus, { tone: Tone; icon?: IconName }> = {
   overdue: { tone: 'error', icon: 'alert-circle' },
   dueSoon: { tone: 'warning', icon: 'time-outline' },
   later: { tone: 'neutral' },
@@ -34,5 +34,5 @@ export function DeadlineChip({
   const label = deadline.completedAt
     ? t('deadlines.completedOn', { date: formatMonthDay(deadline.completedAt) })
     : t(`deadlines.countdown.${unit}`, { count });
-  return <StatusChip label={label} {...chipStyles[getDeadlineStatus(deadline, today)]} />;
+  return <StatusChip label={label} {...statusAppearances[getDeadlineStatus(deadline, today)]} />;
 }

@@ -59,7 +59,7 @@ export function DeadlineForm({
     defaultValues: toFormValues(
       deadline ?? {
         type: initialType,
-        title: getDefaultTitle(initialType, t),
+        title: getDefaultTitle(t, initialType),
         dueDate: '',
         notes: null,
         reminderOffsetsDays: defaultOffsetsDays,
@@ -70,7 +70,7 @@ export function DeadlineForm({
   const { control, formState } = form;
   const isCompleted = Boolean(deadline?.completedAt);
 
-  // The screen closes in an effect, after the render that lifts the discard guard.
+  // The screen closes in an effect, after the render that disables the discard guard.
   const [isFinished, setIsFinished] = useState(false);
   useEffect(() => {
     if (isFinished) navigation.goBack();

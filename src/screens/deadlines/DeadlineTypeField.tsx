@@ -21,8 +21,8 @@ export function DeadlineTypeField({
   const { field } = useController({ control: form.control, name: 'type' });
 
   const selectType = (type: DeadlineType): void => {
-    if (['', getDefaultTitle(field.value, t)].includes(form.getValues('title').trim())) {
-      const title = getDefaultTitle(type, t);
+    if (['', getDefaultTitle(t, field.value)].includes(form.getValues('title').trim())) {
+      const title = getDefaultTitle(t, type);
       form.setValue('title', title, { shouldDirty: true, shouldValidate: title !== '' });
     }
     field.onChange(type);

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { Footnote } from '../../components/Footnote';
 import { LockedPrompt } from '../../components/LockedPrompt';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen, screenContentStyle } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 import type { Deadline } from '../../domain/deadlines/deadline';
 import { groupDeadlines } from '../../domain/deadlines/deadlineSections';
@@ -17,7 +17,7 @@ import { useDeadlines } from '../../hooks/deadlines/useDeadlines';
 import { useToday } from '../../hooks/useClock';
 import { useColors } from '../../hooks/useColors';
 import { DeadlineRow } from './DeadlineRow';
-import { NoDeadlines } from './NoDeadlines';
+import { EmptyDeadlines } from './EmptyDeadlines';
 import { NotificationBanner } from './NotificationBanner';
 import { SuggestionCard } from './SuggestionCard';
 import { useDeadlineActions } from './useDeadlineActions';
@@ -58,7 +58,7 @@ function DeadlineList({ deadlines }: { deadlines: Deadline[] }): ReactElement {
         ListHeaderComponent={
           <>
             {expectsReminders && <NotificationBanner />}
-            {deadlines.length > 0 ? <SuggestionCard /> : <NoDeadlines />}
+            {deadlines.length > 0 ? <SuggestionCard /> : <EmptyDeadlines />}
           </>
         }
         ListFooterComponentStyle={styles.stack}
@@ -71,9 +71,7 @@ function DeadlineList({ deadlines }: { deadlines: Deadline[] }): ReactElement {
                 message={t('notifications.settings.lockedMessage')}
               />
             )}
-            <Text variant="caption" color="onSurfaceVariant" align="center">
-              {t('deadlines.verify')}
-            </Text>
+            <Footnote>{t('deadlines.verify')}</Footnote>
           </>
         }
       />

@@ -18,9 +18,9 @@ import type { Formatters } from '../../i18n/formatters';
 import { useDeadlineToast } from './useDeadlineToast';
 
 function describeSuggestion(
-  suggestion: Suggestion,
   t: TFunction,
   { formatDate }: Formatters,
+  suggestion: Suggestion,
 ): string {
   const dueDate = formatDate(suggestion.dueDate);
   switch (suggestion.kind) {
@@ -54,7 +54,7 @@ export function SuggestionCard(): ReactElement | null {
   if (!suggestion || !preferences) return null;
   const { key, kind, type, dueDate } = suggestion;
   const title = t(`deadlines.suggestion.${kind}.title`);
-  const description = describeSuggestion(suggestion, t, formatters);
+  const description = describeSuggestion(t, formatters, suggestion);
   const addSuggestion = (): void =>
     createDeadline.mutate(
       {

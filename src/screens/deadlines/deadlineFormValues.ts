@@ -13,7 +13,7 @@ export interface DeadlineFormValues {
   reminderOffsetsDays: number[];
 }
 
-export function getDefaultTitle(type: DeadlineType, t: TFunction): string {
+export function getDefaultTitle(t: TFunction, type: DeadlineType): string {
   return type === 'other' ? '' : t(`deadlines.types.${type}.title`);
 }
 

@@ -23,7 +23,7 @@ interface DeadlineActions {
   dialogs: ReactElement;
 }
 
-/** The actions that the list and the form share. `onFinish` runs once one is saved and answered. */
+/** The actions that the list and the form share. `onFinish` runs after the save and any dialog. */
 export function useDeadlineActions(onFinish?: () => void): DeadlineActions {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();

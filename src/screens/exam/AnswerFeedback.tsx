@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import compact from 'lodash/compact';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { Button } from '../../components/Button';
@@ -12,6 +12,7 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 import { formatOption, formatQuestion, type Question } from '../../domain/exam/question';
 import type { Language } from '../../domain/profile';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 const verdictColors = { correct: 'success', wrong: 'error', unanswered: 'warning' } as const;
 
@@ -53,8 +54,7 @@ export function AnswerFeedback({
       lng: language,
       option: formatOption(question, language, question.correctIndex),
     });
-  const announcement = compact([title, correction]).join('. ');
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(compact([title, correction]).join('. '));
 
   return (
     <Card style={styles.card}>

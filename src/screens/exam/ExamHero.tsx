@@ -21,10 +21,12 @@ import { ScoreRing } from './ScoreRing';
 
 const MIN_TEXT_WIDTH = 130;
 
-function formatDaysLeft(t: TFunction, daysLeft: number | null): string {
-  if (daysLeft === null) return t('exam.home.noDate');
-  if (daysLeft < 0) return t('exam.home.datePassed');
-  return daysLeft === 0 ? t('exam.home.examToday') : t('exam.home.daysLeft', { count: daysLeft });
+function describeRemainingDays(t: TFunction, remainingDayCount: number | null): string {
+  if (remainingDayCount === null) return t('exam.home.noDate');
+  if (remainingDayCount < 0) return t('exam.home.datePassed');
+  return remainingDayCount === 0
+    ? t('exam.home.examToday')
+    : t('exam.home.daysLeft', { count: remainingDayCount });
 }
 
 function ExamDateButton({ examDate, today }: Pick<StudyState, 'examDate' | 'today'>): ReactElement {
@@ -80,7 +82,10 @@ export function ExamHero({
         <Row wrap gap="md">
           <Column gap="xs" style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
             <Text role="heading" variant="heading" color="onHero">
-              {formatDaysLeft(t, examDate === null ? null : countDaysBetween(today, examDate))}
+              {describeRemainingDays(
+                t,
+                examDate === null ? null : countDaysBetween(today, examDate),
+              )}
             </Text>
             <Text color="onHero">
               {hasAnswers

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
-import { Text } from '../../components/Text';
 import type { StudyState } from '../../domain/exam/practiceSet';
 import { calculateTopicProgress, recommendNextStep, sumScores } from '../../domain/exam/progress';
 import { getPercentage } from '../../domain/exam/score';
@@ -97,9 +97,7 @@ function ExamHomeContent({ state }: { state: StudyState }): ReactElement {
           onPress={() => updateProfile.mutate({ examDate: null })}
         />
       )}
-      <Text variant="caption" color="onSurfaceVariant" align="center">
-        {t('exam.practiceOnly')}
-      </Text>
+      <Footnote>{t('exam.practiceOnly')}</Footnote>
     </>
   );
 }

@@ -24,14 +24,14 @@ function ResultDetails({ result }: { result: MockResult }): ReactElement {
   const { t } = useTranslation();
   const score = calculateScore(result.answers);
   const isPassing = isPassingScore(score);
-  const shortfall = getPassingCount(score.totalCount) - score.correctCount;
+  const missingAnswerCount = getPassingCount(score.totalCount) - score.correctCount;
   return (
     <>
       <ScoreHeadline
         score={score}
         title={t(isPassing ? 'exam.results.passing' : 'exam.belowMark')}
         caption={compact([
-          !isPassing && t('exam.results.shortfall', { count: shortfall }),
+          !isPassing && t('exam.results.shortfall', { count: missingAnswerCount }),
           t('exam.practiceOnly'),
         ]).join('\n')}
       />

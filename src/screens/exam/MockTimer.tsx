@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
@@ -8,13 +8,14 @@ import { Text } from '../../components/Text';
 import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../constants/theme';
 import { formatCountdown, toWholeMinutes } from '../../domain/exam/duration';
 import { MOCK_DURATION_MS } from '../../domain/exam/mockSession';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useColors } from '../../hooks/useColors';
 
 // Shorter than a second, so that timer drift skips no displayed value.
 const POLL_INTERVAL_MS = 250;
 const WARNING_MINUTES = 5;
 
-function getSecondsLeft(elapsedMs: number): number {
+function getRemainingSeconds(elapsedMs: number): number {
   return Math.ceil((MOCK_DURATION_MS - elapsedMs) / 1000);
 }
 
@@ -22,22 +23,22 @@ function getSecondsLeft(elapsedMs: number): number {
 export function MockTimer({ getElapsedMs }: { getElapsedMs: () => number }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const [secondsLeft, setSecondsLeft] = useState(() => getSecondsLeft(getElapsedMs()));
-  const minutesLeft = toWholeMinutes(secondsLeft * 1000);
-  const isUrgent = minutesLeft <= WARNING_MINUTES;
+  const [remainingSeconds, setRemainingSeconds] = useState(() =>
+    getRemainingSeconds(getElapsedMs()),
+  );
+  const remainingMinutes = toWholeMinutes(remainingSeconds * 1000);
+  const isUrgent = remainingMinutes <= WARNING_MINUTES;
   const color = isUrgent ? 'onAccent' : 'onHero';
-  const label = t('exam.mock.timeLeft', { count: minutesLeft });
+  const label = t('exam.mock.timeLeft', { count: remainingMinutes });
 
   useEffect(() => {
     const interval = setInterval(
-      () => setSecondsLeft(getSecondsLeft(getElapsedMs())),
+      () => setRemainingSeconds(getRemainingSeconds(getElapsedMs())),
       POLL_INTERVAL_MS,
     );
     return () => clearInterval(interval);
   }, [getElapsedMs]);
-  useEffect(() => {
-    if (isUrgent) AccessibilityInfo.announceForAccessibility(label);
-  }, [isUrgent, label]);
+  useAnnouncement(isUrgent ? label : null);
 
   return (
     <Row
@@ -49,7 +50,7 @@ export function MockTimer({ getElapsedMs }: { getElapsedMs: () => number }): Rea
     >
       <Icon name={isUrgent ? 'alert-circle' : 'time-outline'} size={16} color={color} />
       <Text variant="bodyStrong" color={color} maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-        {formatCountdown(secondsLeft)}
+        {formatCountdown(remainingSeconds)}
       </Text>
     </Row>
   );

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -13,6 +12,7 @@ import { calculateTopicProgress, type TopicProgress } from '../../domain/exam/pr
 import { getPercentage } from '../../domain/exam/score';
 import { useEntitlements } from '../../hooks/billing/useEntitlements';
 import { useStudyState } from '../../hooks/exam/useAttempts';
+import { joinPhrases } from '../../i18n/joinPhrases';
 import { categoryIcons } from './categoryIcons';
 import { PreviewPrompt } from './ExamLock';
 
@@ -21,12 +21,12 @@ function TopicList({ state }: { state: StudyState }): ReactElement {
   const navigation = useNavigation();
   const { examUnlock } = useEntitlements();
   const describeTopic = (topic: TopicProgress): string =>
-    compact([
+    joinPhrases(
       examUnlock
         ? t('exam.practice.seen', { part: topic.seenCount, total: topic.questionCount })
         : t('exam.practice.freeCount', { count: topic.questionCount }),
       topic.totalCount > 0 && t('exam.practice.accuracy', { percentage: getPercentage(topic) }),
-    ]).join(' · ');
+    );
 
   return (
     <>

@@ -1,13 +1,7 @@
 import compact from 'lodash/compact';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  AccessibilityInfo,
-  StyleSheet,
-  View,
-  type LayoutChangeEvent,
-  type ScrollView,
-} from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
 import { Column, Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
@@ -16,6 +10,7 @@ import { spacing } from '../../constants/theme';
 import { formatQuestion, getOptionLetter, type Question } from '../../domain/exam/question';
 import { useEntitlements } from '../../hooks/billing/useEntitlements';
 import { useQuestionLanguage } from '../../hooks/exam/useQuestionLanguage';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AnswerFeedback } from './AnswerFeedback';
 import { AnswerOption, type OptionState } from './AnswerOption';
 import { QuestionToolbar } from './QuestionToolbar';
@@ -57,13 +52,13 @@ export function QuestionScreen({
   const { examUnlock } = useEntitlements();
   const [language, setLanguage] = useQuestionLanguage();
   const scrollViewRef = useRef<ScrollView>(null);
-  const scrolledQuestionId = useRef<string | null>(null);
+  const scrolledQuestionIdRef = useRef<string | null>(null);
   const { text, options } = question[language];
   const isRevealed = mode === 'review' || (mode === 'practice' && chosenIndex !== null);
   const explanation = examUnlock ? question[language].explanation : null;
 
   useEffect(() => scrollViewRef.current?.scrollTo({ y: 0, animated: false }), [question.id]);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  useAnnouncement(text);
 
   function getOptionState(optionIndex: number): OptionState {
     if (isRevealed && optionIndex === question.correctIndex) return 'correct';
@@ -72,8 +67,8 @@ export function QuestionScreen({
   }
 
   function scrollToFeedback({ nativeEvent }: LayoutChangeEvent): void {
-    if (mode !== 'practice' || scrolledQuestionId.current === question.id) return;
-    scrolledQuestionId.current = question.id;
+    if (mode !== 'practice' || scrolledQuestionIdRef.current === question.id) return;
+    scrolledQuestionIdRef.current = question.id;
     scrollViewRef.current?.scrollTo({ y: nativeEvent.layout.y - FEEDBACK_SCROLL_MARGIN });
   }
 

@@ -1,11 +1,13 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
+import { Footnote } from '../../components/Footnote';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { getPercentage, isPassingScore, type Score } from '../../domain/exam/score';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { ScoreRing } from './ScoreRing';
 
 interface ScoreHeadlineProps {
@@ -17,8 +19,7 @@ interface ScoreHeadlineProps {
 /** The ring and the verdict that lead a practice summary or a mock exam result. */
 export function ScoreHeadline({ score, title, caption }: ScoreHeadlineProps): ReactElement {
   const { t } = useTranslation();
-  const announcement = `${getPercentage(score)}%. ${title}`;
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(`${getPercentage(score)}%. ${title}`);
 
   return (
     <Column gap="sm" align="center">
@@ -34,9 +35,7 @@ export function ScoreHeadline({ score, title, caption }: ScoreHeadlineProps): Re
         <Text role="heading" variant="heading" align="center">
           {title}
         </Text>
-        <Text variant="caption" color="onSurfaceVariant" align="center">
-          {caption}
-        </Text>
+        <Footnote>{caption}</Footnote>
       </Column>
     </Column>
   );

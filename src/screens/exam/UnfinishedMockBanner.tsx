@@ -17,7 +17,7 @@ export function UnfinishedMockBanner({
   action,
 }: {
   session: MockSession;
-  action?: Action;
+  action: Action;
 }): ReactElement {
   const { t } = useTranslation();
   const { formatMonthDay, formatTime } = useFormatters();

@@ -11,7 +11,7 @@ import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 import type { ApplicationResult } from '../../domain/monitor/checks';
 
-const chipPropsByStatus = {
+const statusAppearances = {
   needed: { tone: 'warning', icon: 'ellipse-outline' },
   unknown: { tone: 'neutral', icon: 'help-circle-outline' },
   complete: { tone: 'success' },
@@ -36,7 +36,7 @@ export function ApplicationChecklist({
             </Text>
             <StatusChip
               label={t(`monitor.application.requirementStatuses.${status}`)}
-              {...chipPropsByStatus[status]}
+              {...statusAppearances[status]}
             />
           </Row>
         ))}

@@ -8,10 +8,9 @@ import type { CheckFailure, CheckState } from '../../domain/monitor/checkState';
 import type { Finding } from '../../domain/monitor/findings';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { describeFinding } from '../../i18n/checkWording';
 import { profileFieldByKind } from './checkKinds';
 import { officialChannels, type ChannelName } from './officialChannels';
-import { getFindingTone } from './text/resultText';
+import { describeFinding, getFindingTone } from './text/resultText';
 
 const destinationByFinding: Partial<Record<Finding, ChannelName | 'profile'>> = {
   noLongerListed: 'tlcPhone',
@@ -53,7 +52,7 @@ export function FailureBanner({ failure }: { failure: CheckFailure }): ReactElem
   return <Banner tone="info" message={t(`monitor.failures.${failure}`)} />;
 }
 
-/** Says why the result on screen could not be refreshed. */
+/** Shows the offline state and the last failure of `check`. */
 export function ConnectionBanners({ check }: { check: CheckState }): ReactElement {
   return (
     <>

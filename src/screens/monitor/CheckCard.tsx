@@ -20,7 +20,7 @@ import type { CheckState } from '../../domain/monitor/checkState';
 import { useCheckRunner } from '../../hooks/monitor/useCheckRunner';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { FailureBanner } from './CheckBanners';
-import { iconByKind, profileFieldByKind } from './checkKinds';
+import { checkIcons, profileFieldByKind } from './checkKinds';
 import { openCheck } from './openCheck';
 import {
   describeOutcome,
@@ -38,7 +38,7 @@ export function EmptyCheckCard({ kind }: { kind: CheckKind }): ReactElement {
       onPress={() => navigation.navigate('EditProfile', { focusField: profileFieldByKind[kind] })}
     >
       <Row gap="md">
-        <IconTile icon={iconByKind[kind]} tone="neutral" />
+        <IconTile icon={checkIcons[kind]} tone="neutral" />
         <Column fill>
           <Text variant="cardTitle">{t(`monitor.kinds.${kind}`)}</Text>
           <Text variant="caption" color="onSurfaceVariant">
@@ -70,7 +70,7 @@ export function CheckCard({ check, request }: CheckCardProps): ReactElement {
       <Touchable onPress={() => openCheck(navigation, kind)}>
         <Column gap="sm">
           <Row gap="md" align="flex-start">
-            <IconTile icon={iconByKind[kind]} />
+            <IconTile icon={checkIcons[kind]} />
             <Column fill gap="xs">
               <Row wrap justify="space-between" gap="xs">
                 <Text variant="cardTitle">{title}</Text>

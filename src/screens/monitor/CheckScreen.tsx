@@ -14,7 +14,7 @@ import { Text } from '../../components/Text';
 import type { CheckRunner } from '../../hooks/monitor/useCheckRunner';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { ConnectionBanners, FindingBanners } from './CheckBanners';
-import { iconByKind, profileFieldByKind } from './checkKinds';
+import { checkIcons, profileFieldByKind } from './checkKinds';
 import { DetailSections } from './DetailSections';
 import { HeroCaption, HeroDates, HeroTitle, HeroTopRow } from './HeroParts';
 import { ResultFooter } from './ResultFooter';
@@ -44,7 +44,7 @@ function CheckContent({
   if (!request) {
     return (
       <StateMessage
-        icon={iconByKind[kind]}
+        icon={checkIcons[kind]}
         title={t(`monitor.missing.${kind}.title`)}
         message={t(`monitor.purposes.${kind}`)}
         action={{
@@ -61,7 +61,7 @@ function CheckContent({
       <>
         <ConnectionBanners check={check} />
         <StateMessage
-          icon={iconByKind[kind]}
+          icon={checkIcons[kind]}
           title={describeRequest(wording, request)}
           message={`${t('monitor.status.unchecked')}. ${t(`monitor.purposes.${kind}`)}`}
         />

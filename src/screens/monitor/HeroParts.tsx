@@ -12,7 +12,7 @@ import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useColors } from '../../hooks/useColors';
 import { listResultDates } from './text/resultText';
 
-const symbolByTone: Record<Tone, IconName> = {
+const heroIcons: Record<Tone, IconName> = {
   neutral: 'help',
   info: 'hourglass',
   success: 'checkmark-sharp',
@@ -57,7 +57,7 @@ export function HeroTopRow({
 export function HeroTitle({ title, tone }: { title: string; tone?: Tone }): ReactElement {
   return (
     <Row>
-      {tone && <IconTile icon={symbolByTone[tone]} tone={tone} size={30} />}
+      {tone && <IconTile icon={heroIcons[tone]} tone={tone} size={30} />}
       <Text
         role="heading"
         variant="heading"

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { Footnote } from '../../components/Footnote';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
 import { checkKindsByMode } from '../../domain/monitor/checkRequests';
@@ -15,7 +16,6 @@ import { ApplicationChecklist } from './ApplicationChecklist';
 import { OfflineBanner } from './CheckBanners';
 import { CheckCard, EmptyCheckCard } from './CheckCard';
 import { DriverModeOffer } from './DriverModeOffer';
-import { Footnote } from './Footnote';
 import { LockedProCard } from './LockedProCard';
 import { OverviewCard } from './OverviewCard';
 import { describeOutcome } from './text/resultText';

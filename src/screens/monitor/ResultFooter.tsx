@@ -3,6 +3,7 @@ import { setStringAsync } from 'expo-clipboard';
 import type { ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
+import { Footnote } from '../../components/Footnote';
 import { Column } from '../../components/Layout';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -12,7 +13,6 @@ import type { CheckResult } from '../../domain/monitor/checks';
 import type { CheckState } from '../../domain/monitor/checkState';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useOpenLink } from '../../hooks/useOpenLink';
-import { Footnote } from './Footnote';
 import { listChannelNames, officialChannels } from './officialChannels';
 import { formatResultDetails, getDisclaimer } from './text/resultSections';
 

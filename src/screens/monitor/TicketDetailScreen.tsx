@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { HeroCard } from '../../components/Card';
+import { Footnote } from '../../components/Footnote';
 import { Column } from '../../components/Layout';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
@@ -11,16 +12,19 @@ import { isOutstanding } from '../../domain/monitor/ticketHistory';
 import { useCheckStates } from '../../hooks/monitor/useCheckStates';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useTrackedTickets } from '../../hooks/monitor/useSavedResults';
-import { getViolationName } from '../../i18n/checkWording';
 import { formatMoney } from '../../i18n/formatters';
+import { joinPhrases } from '../../i18n/joinPhrases';
 import type { ScreenProps } from '../../navigation/routes';
 import { OfflineBanner } from './CheckBanners';
 import { DetailSections } from './DetailSections';
-import { Footnote } from './Footnote';
 import { HeroAmount, HeroCaption, HeroDates, HeroTitle, HeroTopRow } from './HeroParts';
 import { PaymentButtons } from './PaymentButtons';
-import { joinPhrases } from './text/joinPhrases';
-import { describeTicketStage, getAmountDueLabel, listTicketSections } from './text/ticketText';
+import {
+  describeTicketStage,
+  getAmountDueLabel,
+  getViolationName,
+  listTicketSections,
+} from './text/ticketText';
 import { TicketsScreen } from './TicketsScreen';
 
 interface TicketDetailProps {

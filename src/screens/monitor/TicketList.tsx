@@ -10,7 +10,7 @@ import type { TicketsResult } from '../../domain/monitor/checks';
 import { isOutstanding, type TrackedTicket } from '../../domain/monitor/ticketHistory';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useTrackedTickets } from '../../hooks/monitor/useSavedResults';
-import { useColors } from '../../hooks/useColors';
+import { useRefreshColors } from '../../hooks/useRefreshColors';
 import { ConnectionBanners, FindingBanners } from './CheckBanners';
 import { ResultFooter } from './ResultFooter';
 import { TicketRow } from './TicketRow';
@@ -27,7 +27,7 @@ function RowSeparator(): ReactElement {
 }
 
 export function TicketList({ check, runner, result, plate }: TicketListProps): ReactElement {
-  const colors = useColors();
+  const refreshColors = useRefreshColors();
   const wording = useCheckWording();
   const [filter, setFilter] = useState<'open' | 'all'>('open');
   const ticketsQuery = useTrackedTickets(result);
@@ -50,9 +50,7 @@ export function TicketList({ check, runner, result, plate }: TicketListProps): R
       renderItem={({ item }) => <TicketRow ticket={item} wording={wording} />}
       ItemSeparatorComponent={RowSeparator}
       contentContainerStyle={styles.content}
-      refreshControl={
-        <RefreshControl {...runner.refresh} tintColor={colors.primary} colors={[colors.hero]} />
-      }
+      refreshControl={<RefreshControl {...runner.refresh} {...refreshColors} />}
       ListHeaderComponent={
         <Column gap="md" style={styles.header}>
           <ConnectionBanners check={check} />

@@ -8,10 +8,9 @@ import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
 import { isOutstanding, type TrackedTicket } from '../../domain/monitor/ticketHistory';
 import type { CheckWording } from '../../hooks/monitor/useCheckWording';
-import { getViolationName } from '../../i18n/checkWording';
 import { formatMoney } from '../../i18n/formatters';
-import { joinPhrases } from './text/joinPhrases';
-import { describeIssueDate, describeTicketStage } from './text/ticketText';
+import { joinPhrases } from '../../i18n/joinPhrases';
+import { describeIssueDate, describeTicketStage, getViolationName } from './text/ticketText';
 
 interface TicketRowProps {
   ticket: TrackedTicket;

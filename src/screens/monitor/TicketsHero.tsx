@@ -6,8 +6,8 @@ import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import type { TicketsResult } from '../../domain/monitor/checks';
 import { formatMoney } from '../../i18n/formatters';
+import { joinPhrases } from '../../i18n/joinPhrases';
 import { HeroAmount, HeroCaption, HeroDates, HeroTopRow } from './HeroParts';
-import { joinPhrases } from './text/joinPhrases';
 
 export function TicketsHero({ result }: { result: TicketsResult }): ReactElement {
   const { t } = useTranslation();

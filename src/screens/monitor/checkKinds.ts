@@ -2,7 +2,7 @@ import type { IconName } from '../../components/Icon';
 import type { CheckKind } from '../../domain/monitor/checks';
 import type { Identifiers } from '../../domain/profile';
 
-export const iconByKind: Record<CheckKind, IconName> = {
+export const checkIcons: Record<CheckKind, IconName> = {
   driver: 'id-card-outline',
   vehicle: 'car-outline',
   tickets: 'receipt-outline',

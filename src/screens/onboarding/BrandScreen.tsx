@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '../../components/Layout';
 import { Logo } from '../../components/Logo';
-import { screenContentStyle } from '../../components/Screen';
+import { screenContentStyle, screenFooterStyle } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { COMPACT_MAX_FONT_SCALE, radii, spacing } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
@@ -58,7 +58,7 @@ export function BrandScreen({
           {children}
         </View>
       </ScrollView>
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={screenFooterStyle}>{footer}</View>}
     </Column>
   );
 }
@@ -67,7 +67,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   header: { padding: spacing.xl, paddingBottom: spacing.xxl },
   compactHeader: { padding: spacing.lg, paddingTop: spacing.sm },
-  compactBrand: { flexDirection: 'row', gap: spacing.sm },
+  compactBrand: { flexDirection: 'row', columnGap: spacing.sm },
   sheet: { borderTopLeftRadius: radii.sheet, borderTopRightRadius: radii.sheet },
-  footer: { gap: spacing.sm, paddingHorizontal: spacing.screen, paddingVertical: spacing.md },
 });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { Footnote } from '../../components/Footnote';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
 import type { UserMode } from '../../domain/profile';
@@ -25,9 +26,7 @@ export function ModeScreen({ navigation, route }: OnboardingScreenProps<'Mode'>)
         {t('onboarding.mode.title')}
       </Text>
       <ModePicker value={mode} onChange={setMode} />
-      <Text variant="caption" color="onSurfaceVariant" align="center">
-        {t('onboarding.mode.note')}
-      </Text>
+      <Footnote>{t('onboarding.mode.note')}</Footnote>
     </BrandScreen>
   );
 }

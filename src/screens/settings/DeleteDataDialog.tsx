@@ -5,20 +5,17 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
-import { subscriptionManagementUrls } from '../../domain/billing/products';
+import { useStoreName } from '../../hooks/billing/useBillingText';
 import { useEntitlements } from '../../hooks/billing/useEntitlements';
-import { useStore } from '../../hooks/billing/useStore';
+import { useOpenSubscriptionSettings } from '../../hooks/billing/useStore';
 import { useRequestDeletion } from '../../hooks/settings/useDataDeletion';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useOpenLink } from '../../hooks/useOpenLink';
-import { useStoreName } from '../billing/useBillingText';
 
 export function DeleteDataDialog({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const openLink = useOpenLink();
   const { monitorPro } = useEntitlements();
-  const managementUrl = subscriptionManagementUrls[useStore()];
+  const openSubscriptionSettings = useOpenSubscriptionSettings();
   const store = useStoreName();
   const requestDeletion = useRequestDeletion();
   return (
@@ -32,7 +29,7 @@ export function DeleteDataDialog({ onDismiss }: { onDismiss: () => void }): Reac
             variant="text"
             trailingIcon="open-outline"
             label={t('billing.manage')}
-            onPress={() => openLink(managementUrl)}
+            onPress={openSubscriptionSettings}
           />
         )}
       </Column>

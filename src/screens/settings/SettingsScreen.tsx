@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Footnote } from '../../components/Footnote';
 import { Column } from '../../components/Layout';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -89,9 +90,7 @@ export function SettingsScreen(): ReactElement {
         <Text variant="captionStrong" color="onSurfaceVariant" align="center">
           {t('settings.version', { version: getAppVersion() })}
         </Text>
-        <Text variant="caption" color="onSurfaceVariant" align="center">
-          {t('settings.independence')}
-        </Text>
+        <Footnote>{t('settings.independence')}</Footnote>
       </Column>
     </Screen>
   );

@@ -1,12 +1,12 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { hasErrorCode } from '../../domain/apiError';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useIsOnline } from '../../hooks/useIsOnline';
 
 const explainedErrorCodes = ['rateLimited', 'invalidRequest'] as const;
@@ -17,7 +17,7 @@ interface SendFooterProps {
   onSend: () => void;
 }
 
-/** The reason for an unsent report stands beside the button, wherever the form is scrolled to. */
+/** Shows `error` or the offline state beside the button, so it is visible at any scroll offset. */
 export function SendFooter({ error, isSending, onSend }: SendFooterProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -25,9 +25,7 @@ export function SendFooter({ error, isSending, onSend }: SendFooterProps): React
   const errorMessage = error && t(`support.errors.${errorName}`);
   const message = isOnline ? errorMessage : t('support.errors.offline');
   const color = isOnline ? 'error' : 'onSurfaceVariant';
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <>

@@ -17,7 +17,7 @@ import {
   type ReportDraft,
 } from '../../domain/support/supportReport';
 import { useDetailsText } from '../../hooks/support/useDetailsText';
-import { useReportDraftQuery, useSaveReportDraft } from '../../hooks/support/useReportDraft';
+import { useReportDraft, useSaveReportDraft } from '../../hooks/support/useReportDraft';
 import { useSendReport } from '../../hooks/support/useSendReport';
 import type { ScreenProps } from '../../navigation/routes';
 import { CommonQuestions } from './CommonQuestions';
@@ -102,7 +102,7 @@ function ReportForm({ savedDraft, emptyDraft }: ReportFormProps): ReactElement {
 
 export function SupportReportScreen({ route }: ScreenProps<'SupportReport'>): ReactElement {
   const { t } = useTranslation();
-  const draftQuery = useReportDraftQuery();
+  const draftQuery = useReportDraft();
   if (draftQuery.data === undefined) {
     return (
       <Screen title={t('support.screenTitle')}>

@@ -5,7 +5,7 @@ import {
 } from '../../domain/billing/entitlements';
 import type { ApiClient } from './apiClient';
 
-/** Sends `evidence` to the server, unless `lastVerification` still answers for it. */
+/** Sends `evidence` to the server, unless `lastVerification` is still current for it. */
 export async function verifyEvidence(
   api: ApiClient,
   evidence: Evidence[],

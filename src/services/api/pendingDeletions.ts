@@ -3,6 +3,7 @@ import unionBy from 'lodash/unionBy';
 import { hasErrorCode } from '../../domain/apiError';
 import type { SecureStorage } from '../storage/storage';
 import { readStoredValue, writeStoredValue, type StoredValue } from '../storage/storedValue';
+import { TaskQueue } from '../taskQueue';
 import { storedCredential, type ApiClient, type DeviceCredential } from './apiClient';
 
 /** The credentials of former device ids whose deletion the server has not confirmed. */
@@ -11,19 +12,17 @@ export const storedPendingDeletions: StoredValue<DeviceCredential[]> = {
   defaultValue: [],
 };
 
-let lastUpdate: Promise<unknown> = Promise.resolve();
+const updateQueue = new TaskQueue();
 
 /** Updates run in order, so a confirmation cannot drop a credential that is added meanwhile. */
 function updatePendingDeletions(
   secureStorage: SecureStorage,
   applyChange: (credentials: DeviceCredential[]) => DeviceCredential[],
 ): Promise<void> {
-  const update = lastUpdate.then(async () => {
+  return updateQueue.enqueueTask(async () => {
     const credentials = await readStoredValue(secureStorage, storedPendingDeletions);
     await writeStoredValue(secureStorage, storedPendingDeletions, applyChange(credentials));
   });
-  lastUpdate = update.catch(() => undefined);
-  return update;
 }
 
 /** Turns the device's credential into a pending deletion, so the next request registers a new id. */

@@ -1,3 +1,5 @@
+import { TaskQueue } from '../taskQueue';
+
 export type SqlValue = string | number | null;
 
 /** The part of expo-sqlite's database object that the app uses. */
@@ -16,7 +18,7 @@ export type SqlExecutor = Pick<SqliteConnection, 'runAsync' | 'getAllAsync'>;
  */
 export class Database implements SqlExecutor {
   private connection: SqliteConnection | null = null;
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly operationQueue = new TaskQueue();
   private areWritesSuspended = false;
 
   constructor(
@@ -74,12 +76,10 @@ export class Database implements SqlExecutor {
   private enqueueOperation<Result>(
     operation: (connection: SqliteConnection) => Promise<Result>,
   ): Promise<Result> {
-    const result = this.lastOperation.then(async () => {
+    return this.operationQueue.enqueueTask(async () => {
       this.connection ??= await this.openMigratedConnection();
       return operation(this.connection);
     });
-    this.lastOperation = result.catch(() => undefined);
-    return result;
   }
 
   private async openMigratedConnection(): Promise<SqliteConnection> {

@@ -4,10 +4,9 @@ import type { CheckState } from '../../../domain/monitor/checkState';
 import type { Overview } from '../../../domain/monitor/overview';
 import { findUrgentStep } from '../../../domain/monitor/ticketStage';
 import type { CheckWording } from '../../../hooks/monitor/useCheckWording';
-import { describeFinding } from '../../../i18n/checkWording';
 import { formatMoney } from '../../../i18n/formatters';
-import { getBadge, getFindingTone, summarizeRecord } from './resultText';
-import { describeWhen } from './ticketText';
+import { describeFinding, getBadge, getFindingTone, summarizeRecord } from './resultText';
+import { describeRelativeDate } from './ticketText';
 
 interface OverviewText {
   title: string;
@@ -25,7 +24,7 @@ function describeBalance(wording: CheckWording, result: TicketsResult): string {
     return t('tickets.overview.balance', { amount: formatMoney(result.totalDueCents) });
   return t(`tickets.overview.${urgentStep.nextStep.kind}`, {
     amount: formatMoney(urgentStep.amountDueCents),
-    when: describeWhen(wording, urgentStep.nextStep.earliestDate),
+    when: describeRelativeDate(wording, urgentStep.nextStep.earliestDate),
   });
 }
 
@@ -47,11 +46,11 @@ function describeTopFinding(
   };
 }
 
-/** `soleCheck` is set when Monitor has one card, whose own wording then replaces the general one. */
+/** `singleCheck` is set when Monitor has one card, whose own wording then replaces the general one. */
 export function describeOverview(
   wording: CheckWording,
   overview: Overview,
-  soleCheck: CheckState | undefined,
+  singleCheck: CheckState | undefined,
 ): OverviewText {
   const { t } = wording;
   switch (overview.state) {
@@ -61,7 +60,7 @@ export function describeOverview(
       return {
         title: t('monitor.overview.setup.title'),
         message: t(
-          soleCheck ? `monitor.purposes.${soleCheck.kind}` : 'monitor.overview.setup.message',
+          singleCheck ? `monitor.purposes.${singleCheck.kind}` : 'monitor.overview.setup.message',
         ),
       };
     case 'unchecked':
@@ -78,15 +77,15 @@ export function describeOverview(
       };
     }
     case 'clear': {
-      if (!soleCheck?.result) {
+      if (!singleCheck?.result) {
         return {
           tone: 'success',
           title: t('monitor.status.clear'),
           message: t('monitor.overview.clear'),
         };
       }
-      const { label, tone } = getBadge(wording, soleCheck);
-      return { tone, title: label, message: summarizeRecord(wording, soleCheck.result) };
+      const { label, tone } = getBadge(wording, singleCheck);
+      return { tone, title: label, message: summarizeRecord(wording, singleCheck.result) };
     }
   }
 }

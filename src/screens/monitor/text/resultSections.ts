@@ -1,3 +1,5 @@
+import compact from 'lodash/compact';
+
 import type {
   ApplicationResult,
   CheckResult,
@@ -8,12 +10,11 @@ import type {
 import type { CheckState } from '../../../domain/monitor/checkState';
 import { formatCompanyName } from '../../../domain/monitor/companyName';
 import type { CheckWording } from '../../../hooks/monitor/useCheckWording';
-import { describeFinding, getViolationName } from '../../../i18n/checkWording';
 import { formatMoney } from '../../../i18n/formatters';
+import { joinPhrases } from '../../../i18n/joinPhrases';
 import { buildSection, formatSections, type DetailSection } from './detailSection';
-import { joinPhrases } from './joinPhrases';
-import { describeRequest, getBadge, listResultDates } from './resultText';
-import { describeIssueDate } from './ticketText';
+import { describeFinding, describeRequest, getBadge, listResultDates } from './resultText';
+import { describeIssueDate, getViolationName } from './ticketText';
 
 function listDriverSections(
   { t, formatDate }: CheckWording,
@@ -173,7 +174,5 @@ export function formatResultDetails(
     ...listResultDates({ ...wording, formatRecentTime: formatDateTime }, result),
   ];
   const body = formatSections([...listResultSections(wording, result), checklist]);
-  return [headerLines.join('\n'), body, getDisclaimer(wording, result)]
-    .filter(Boolean)
-    .join('\n\n');
+  return compact([headerLines.join('\n'), body, getDisclaimer(wording, result)]).join('\n\n');
 }

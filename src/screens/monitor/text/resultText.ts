@@ -1,8 +1,11 @@
+import type { TFunction } from 'i18next';
+
 import type { Tone } from '../../../constants/theme';
 import { countDaysBetween, type CalendarDate } from '../../../domain/calendarDate';
 import { getApplicationProgress } from '../../../domain/monitor/applicationProgress';
 import type {
   ApplicationResult,
+  CheckKind,
   CheckRequest,
   CheckResult,
   TicketsResult,
@@ -10,9 +13,8 @@ import type {
 import type { CheckState } from '../../../domain/monitor/checkState';
 import { severityByFinding, type Finding, type Severity } from '../../../domain/monitor/findings';
 import type { CheckWording } from '../../../hooks/monitor/useCheckWording';
-import { describeFinding } from '../../../i18n/checkWording';
 import { formatMoney } from '../../../i18n/formatters';
-import { joinPhrases } from './joinPhrases';
+import { joinPhrases } from '../../../i18n/joinPhrases';
 
 const EXPIRY_COUNTDOWN_DAY_COUNT = 30;
 
@@ -29,6 +31,13 @@ export interface Badge {
 
 export function getFindingTone(finding: Finding): Tone {
   return toneBySeverity[severityByFinding[finding]];
+}
+
+/** Returns one sentence that describes `finding` for a check of `kind`. */
+export function describeFinding(t: TFunction, kind: CheckKind, finding: Finding): string {
+  return t(`monitor.findings.${finding}.summary`, {
+    license: t(kind === 'vehicle' ? 'monitor.licenses.vehicle' : 'monitor.licenses.driver'),
+  });
 }
 
 export function getBadge({ t }: CheckWording, { result, findings: [finding] }: CheckState): Badge {
@@ -143,7 +152,7 @@ export function explainBadge(
     : describeFinding(t, kind, finding);
 }
 
-/** Returns what a screen reader says when `check` ends. */
+/** Returns the screen reader announcement for a completed `check`. */
 export function describeOutcome(wording: CheckWording, check: CheckState): string {
   const { kind, result, failure } = check;
   const name = wording.t(`monitor.kinds.${kind}`);

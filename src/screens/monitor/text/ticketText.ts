@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import type { Tone } from '../../../constants/theme';
 import { countDaysBetween, type CalendarDate } from '../../../domain/calendarDate';
 import type { Ticket } from '../../../domain/monitor/checks';
@@ -25,9 +27,18 @@ const toneByStage: Record<TicketStage, Tone> = {
 };
 
 /** The city posts fees late, so `date` may be past. */
-export function describeWhen({ t, today }: CheckWording, date: CalendarDate): string {
+export function describeRelativeDate({ t, today }: CheckWording, date: CalendarDate): string {
   const count = countDaysBetween(today, date);
   return count > 0 ? t('tickets.when.days', { count }) : t('tickets.when.imminent');
+}
+
+export function getViolationName(
+  t: TFunction,
+  { violation, violationText }: Pick<Ticket, 'violation' | 'violationText'>,
+): string {
+  return violationText
+    ? t('tickets.untranslatedViolation', { text: violationText })
+    : t(`tickets.violations.${violation}`);
 }
 
 export function describeIssueDate({ t, formatDate }: CheckWording, { issueDate }: Ticket): string {
@@ -45,7 +56,7 @@ export function describeTicketStage(
     const { kind, earliestDate, amountCents } = nextStep;
     return {
       tone: isUrgent(nextStep, today) ? 'warning' : toneByStage[kind],
-      label: t(`tickets.statuses.${kind}`, { when: describeWhen(wording, earliestDate) }),
+      label: t(`tickets.statuses.${kind}`, { when: describeRelativeDate(wording, earliestDate) }),
       explanation: t(`tickets.explanations.${kind}`, {
         amount: formatMoney(amountCents),
         date: formatDate(earliestDate),

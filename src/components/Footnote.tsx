@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Text } from '../../components/Text';
+import { Text } from './Text';
 
 export function Footnote({ children }: { children: string }): ReactElement {
   return (

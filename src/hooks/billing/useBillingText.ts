@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import type { PaidFeature } from '../../domain/billing/entitlements';
-import { useEntitlements } from '../../hooks/billing/useEntitlements';
-import { useStore } from '../../hooks/billing/useStore';
-import { useNow } from '../../hooks/useClock';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../useClock';
+import { useFormatters } from '../useFormatters';
+import { useEntitlements } from './useEntitlements';
+import { useStore } from './useStore';
 
 export function useStoreName(): string {
   return useTranslation().t(`billing.stores.${useStore()}`);

@@ -13,7 +13,7 @@ import { deadlineIcons } from './deadlineIcons';
 import { SuggestionCard } from './SuggestionCard';
 
 /** The empty state. It lists the dates that TLC requires, and each one opens the form. */
-export function NoDeadlines(): ReactElement {
+export function EmptyDeadlines(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
