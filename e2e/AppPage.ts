@@ -4,6 +4,7 @@ import { getPrefixedKey } from '../dev/createPrefixedStorage';
 import type { Language } from '../src/domain/profile';
 import { storedCredential, type DeviceCredential } from '../src/services/api/apiClient';
 import { buildStorageSeed, type AppSeed } from '../test/appSeed';
+import { getCalendarDayTestId } from '../test/calendarDay';
 import { apiUrl } from './environment';
 
 export class AppPage {
@@ -15,6 +16,8 @@ export class AppPage {
   /** Opens the app on seeded storage. A reload keeps what the app has stored since. */
   async launch({ profile = {}, ...seed }: AppSeed = {}) {
     await expect(() => this.sendServerRequest('GET', '/health')).toPass();
+    // The source keeps the changes of earlier tests, including those of an interrupted run.
+    await this.sendServerRequest('POST', '/dev/source/reset');
     const entries = buildStorageSeed({
       ...seed,
       profile: profile && { language: this.language, ...profile },
@@ -40,8 +43,31 @@ export class AppPage {
     return this.page.getByRole('button', { name }).click();
   }
 
+  pressExactButton(name: string) {
+    return this.page.getByRole('button', { name, exact: true }).click();
+  }
+
   openTab(name: string) {
     return this.page.getByRole('tab', { name }).click();
+  }
+
+  /** `date` must lie in the month that the open calendar displays. */
+  selectCalendarDay(date: Date) {
+    return this.page.getByTestId(getCalendarDayTestId(date)).click();
+  }
+
+  returnToForeground() {
+    return this.page.evaluate(() =>
+      document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
+    );
+  }
+
+  /** Blocks the download of SQLite's WebAssembly, and returns a function that aborts it. */
+  async blockDatabaseLoad() {
+    let abortLoad = () => {};
+    const abortRequest = new Promise<void>((resolve) => (abortLoad = resolve));
+    await this.page.context().route(/\.wasm/, (route) => abortRequest.then(() => route.abort()));
+    return abortLoad;
   }
 
   async runDevAction(title: string) {
@@ -49,6 +75,13 @@ export class AppPage {
     await this.pressButton(title);
     await expect(this.page.getByRole('button', { name: title })).toContainText('Done');
     await this.pressButton('Close dev menu');
+  }
+
+  /** Runs an action that restarts the app, which closes the dev menu. */
+  async runRestartingDevAction(title: string) {
+    await this.pressButton('Open dev menu');
+    await this.pressButton(title);
+    await expect(this.page.getByRole('button', { name: 'Open dev menu' })).toBeVisible();
   }
 
   async getCredential() {
@@ -66,5 +99,12 @@ export class AppPage {
     options: { data?: object; headers?: Record<string, string> } = {},
   ) {
     return this.page.request.fetch(apiUrl + path, { method, ...options, failOnStatusCode: true });
+  }
+
+  /** Sends a request with the credential that the app has registered. */
+  async sendDeviceRequest(method: string, path: string, data?: object) {
+    const { deviceId, deviceSecret } = await this.getCredential();
+    const headers = { 'X-Device-Id': deviceId, Authorization: `Bearer ${deviceSecret}` };
+    return this.sendServerRequest(method, path, { data, headers });
   }
 }

@@ -20,6 +20,9 @@ export const stackEnvironment = {
   API_HOST: '127.0.0.1',
   API_PORT: E2E_API_PORT,
   APP_PORT: E2E_APP_PORT,
+  // Every test has the same client address, and an hourly window would span several runs.
+  RATE_LIMIT__REGISTRATIONS_PER_ADDRESS: '1000/minute',
+  RATE_LIMIT__REPORTS_PER_ADDRESS: '1000/minute',
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
 };

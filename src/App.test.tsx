@@ -1,8 +1,9 @@
 import { focusManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '../test/actions/controls';
 import { createTestServices } from '../test/createTestServices';
-import { launchApp, pressButton, renderApp, restartApp, setAppState } from '../test/renderApp';
+import { launchApp, renderApp, restartApp, setAppState } from '../test/renderApp';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -34,12 +35,23 @@ test('an app that unmounted in the background is in the foreground on its next m
   expect(focusManager.isFocused()).toBe(true);
 });
 
-test('a crash in rendering shows a message, and its retry returns to the app', async () => {
-  jest.spyOn(console, 'error').mockImplementation();
-  const services = createTestServices();
-  jest.spyOn(services.storage, 'getItem').mockRejectedValueOnce(new Error('Storage read failed.'));
-  await launchApp(services);
-  expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
-  await pressButton('Try again');
-  expect(await screen.findByRole('tab', { name: 'Monitor' })).toBeOnTheScreen();
+describe('after a crash in rendering', () => {
+  beforeEach(async () => {
+    jest.spyOn(console, 'error').mockImplementation();
+    const services = createTestServices();
+    jest
+      .spyOn(services.storage, 'getItem')
+      .mockRejectedValueOnce(new Error('Storage read failed.'));
+    await launchApp(services);
+  });
+
+  test('a message is shown', () => {
+    expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
+  });
+
+  test('a retry returns to the app', async () => {
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('tab', { name: 'Monitor' })).toBeOnTheScreen();
+  });
 });

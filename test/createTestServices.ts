@@ -5,14 +5,12 @@ import { FakeBilling } from '../dev/FakeBilling';
 import { FakePush } from '../dev/FakePush';
 import { MemoryApi } from '../dev/memoryApi/MemoryApi';
 import { ApiClient } from '../src/services/api/apiClient';
-import { Database } from '../src/services/database/database';
-import { migrations } from '../src/services/database/migrations';
 import { Emitter } from '../src/services/emitter';
 import type { NetworkStatus } from '../src/services/networkStatus';
 import type { KeyValueStorage } from '../src/services/storage/storage';
 import { buildStorageSeed, type AppSeed } from './appSeed';
-import { openTestConnection } from './openTestConnection';
 import type { StorageSeed } from './storageSeed';
+import { createTestDatabase } from './testDatabase';
 
 function createMemoryStorage(seed: StorageSeed): KeyValueStorage {
   const entries = new Map(Object.entries(seed));
@@ -50,7 +48,7 @@ export function createTestServices(seed: AppSeed = {}) {
   return {
     memoryApi,
     api: new ApiClient(memoryApi, secureStorage, randomUUID),
-    database: new Database(openTestConnection, migrations),
+    database: createTestDatabase(),
     storage: createPrefixedStorage(memoryStorage, 'app'),
     secureStorage,
     billing: new FakeBilling(standInStorage),

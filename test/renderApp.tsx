@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '../src/App';
@@ -33,10 +33,7 @@ export function setAppState(state: AppStateStatus) {
   act(() => appStateListeners.forEach((listener) => listener(state)));
 }
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export async function openTab(name: string) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
+export function returnToForeground() {
+  setAppState('background');
+  setAppState('active');
 }

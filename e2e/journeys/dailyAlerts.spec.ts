@@ -26,10 +26,7 @@ async function listPushes(app: AppPage) {
 }
 
 async function listServerAlerts(app: AppPage) {
-  const { deviceId, deviceSecret } = await app.getCredential();
-  const response = await app.sendServerRequest('GET', '/alerts', {
-    headers: { 'X-Device-Id': deviceId, Authorization: `Bearer ${deviceSecret}` },
-  });
+  const response = await app.sendDeviceRequest('GET', '/alerts');
   return ((await response.json()) as ApiSchemas['AlertPage']).alerts;
 }
 
@@ -43,8 +40,6 @@ test.beforeEach(async ({ app, page }) => {
   await tokenUpload;
   await expect(app.getText('$240.00 due')).toBeVisible();
 });
-
-test.afterEach(({ app }) => app.sendServerRequest('POST', '/dev/source/reset'));
 
 test('a new summons gives one push and one alert, which opens Tickets', async ({ app, page }) => {
   const summonsNumber = await addSummons(app);

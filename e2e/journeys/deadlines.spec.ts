@@ -2,17 +2,16 @@ import type { Page } from '@playwright/test';
 import { addMonths, format, setDate, subDays } from 'date-fns';
 
 import { parseCalendarDate, toNewYorkDate } from '../../src/domain/calendarDate';
+import { AppPage } from '../AppPage';
 import { expect, test } from '../fixtures';
 
 const today = parseCalendarDate(toNewYorkDate(new Date()));
 const dueDate = setDate(addMonths(today, 1), 20);
 
-async function chooseDueDate(page: Page) {
-  await page.getByRole('button', { name: 'Due date' }).click();
-  await page.getByRole('button', { name: 'Next' }).click();
-  await page
-    .getByTestId(`react-native-paper-dates-day-${dueDate.getFullYear()}-${dueDate.getMonth()}-20`)
-    .click();
+async function chooseDueDate(app: AppPage) {
+  await app.pressButton('Due date');
+  await app.pressButton('Next');
+  await app.selectCalendarDay(dueDate);
 }
 
 async function swipeRow(page: Page, title: string) {
@@ -47,7 +46,7 @@ test('a purchase from the locked reminder keeps the form and schedules the remin
     'Woodside, bring the registration',
   );
 
-  await chooseDueDate(page);
+  await chooseDueDate(app);
   await app.pressButton('Save');
   await expect(page.getByRole('button', { name: 'Camry inspection' })).toContainText(
     format(dueDate, 'MMM d'),
@@ -69,7 +68,7 @@ test('offline, a swipe deletes a deadline only after confirmation', async ({
   await app.openTab('Deadlines');
   await app.pressButton('Drug test');
   await context.setOffline(true);
-  await chooseDueDate(page);
+  await chooseDueDate(app);
   await app.pressButton('Save');
 
   await swipeRow(page, 'Drug test');

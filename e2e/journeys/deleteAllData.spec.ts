@@ -1,5 +1,5 @@
+import { completeOnboarding } from '../actions/onboarding';
 import type { AppPage } from '../AppPage';
-import { completeOnboarding } from '../completeOnboarding';
 import { expect, test } from '../fixtures';
 
 async function hasTarget(app: AppPage, deviceId: string) {

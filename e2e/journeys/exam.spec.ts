@@ -1,5 +1,5 @@
 import type { Question } from '../../src/domain/exam/question';
-import { answerQuestion, getDisplayedQuestion } from '../examActions';
+import { answerQuestion, getDisplayedQuestion } from '../actions/exam';
 import { expect, test } from '../fixtures';
 
 test('a candidate buys the unlock, takes a mock exam across a reload, and reviews it', async ({
@@ -16,7 +16,7 @@ test('a candidate buys the unlock, takes a mock exam across a reload, and review
       ).toBeVisible();
       if (questionNumber % 10 === 0) missedQuestions.push(await answerQuestion(page, 'wrong'));
       else await answerQuestion(page, 'correct');
-      await app.pressButton(questionNumber < 80 ? /^Next$/ : /^Finish$/);
+      await app.pressExactButton(questionNumber < 80 ? 'Next' : 'Finish');
     }
   }
 
@@ -31,7 +31,7 @@ test('a candidate buys the unlock, takes a mock exam across a reload, and review
   await test.step('answer the first half', () => answerQuestions(1, 40));
 
   await test.step('resume on the same question after a reload', async () => {
-    await app.pressButton(/^Flag$/);
+    await app.pressExactButton('Flag');
     const question = await answerQuestion(page, 'correct');
     // Exam Home, under this screen, reads the count from the database once the write is committed.
     await expect(page.getByText('41 of 80 answered')).toBeAttached();
@@ -39,7 +39,7 @@ test('a candidate buys the unlock, takes a mock exam across a reload, and review
     await app.pressButton('Resume mock exam');
     expect(await getDisplayedQuestion(page)).toBe(question);
     await expect(page.getByRole('radio').nth(question.correctIndex)).toBeChecked();
-    await app.pressButton(/^Next$/);
+    await app.pressExactButton('Next');
   });
 
   await test.step('answer the second half', () => answerQuestions(42, 80));
@@ -62,7 +62,7 @@ test('a candidate buys the unlock, takes a mock exam across a reload, and review
       await app.pressButton(/^(Next|Done)$/);
     }
     await expect(app.getText('72/80')).toBeVisible();
-    await app.pressButton(/^Done$/);
+    await app.pressExactButton('Done');
     await expect(app.getText('Overall accuracy on 80 answers')).toBeVisible();
     await expect(app.getText('Last score: 90%')).toBeVisible();
   });
@@ -72,7 +72,7 @@ test('choosing an exam date sizes the daily set', async ({ app, page }) => {
   await page.clock.setSystemTime(new Date('2027-01-09T12:00:00-05:00'));
   await app.launch({ profile: { mode: 'candidate' }, purchases: ['examUnlock'] });
   await app.pressButton('Set your exam date');
-  await page.getByTestId('react-native-paper-dates-day-2027-0-19').click();
+  await app.selectCalendarDay(new Date(2027, 0, 19));
   await expect(app.getText('10 days to go')).toBeVisible();
   await expect(app.getText('Practice · 40 questions today')).toBeVisible();
 });

@@ -3,11 +3,7 @@ import { expect, test } from '../fixtures';
 
 /** Sends no evidence, so the answer holds only what the app has proved before. */
 async function fetchServerEntitlements(app: AppPage): Promise<unknown> {
-  const { deviceId, deviceSecret } = await app.getCredential();
-  const response = await app.sendServerRequest('PUT', '/entitlements/refresh', {
-    data: { evidence: [] },
-    headers: { 'X-Device-Id': deviceId, Authorization: `Bearer ${deviceSecret}` },
-  });
+  const response = await app.sendDeviceRequest('PUT', '/entitlements/refresh', { evidence: [] });
   return response.json();
 }
 

@@ -1,12 +1,9 @@
 import { sampleProfiles } from '../../dev/sampleProfiles';
-import { completeOnboarding } from '../completeOnboarding';
+import { completeOnboarding } from '../actions/onboarding';
 import { expect, test } from '../fixtures';
-
-test.afterEach(({ app }) => app.sendServerRequest('POST', '/dev/source/reset'));
 
 test('a fresh install reaches a ticket total, which a restart keeps', async ({ app, page, t }) => {
   await app.launch({ profile: null });
-  await app.sendServerRequest('POST', '/dev/source/reset');
   await completeOnboarding(app, t, { mode: 'driver', plateNumber: 't 123 456c' });
 
   await app.pressButton('Check all');
@@ -20,7 +17,6 @@ test('a fresh install reaches a ticket total, which a restart keeps', async ({ a
 
 test('a driver who leaves the active list sees a possible issue', async ({ app }) => {
   await app.launch({ profile: sampleProfiles.allClear.values });
-  await app.sendServerRequest('POST', '/dev/source/reset');
   await app.pressButton('Check now: Driver');
   await expect(app.getText('No issue found')).toBeVisible();
 

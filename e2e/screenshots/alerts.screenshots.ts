@@ -1,14 +1,9 @@
-import type { Page } from '@playwright/test';
-
 import { buildTicketNewAlert } from '../../dev/memoryApi/cannedAlerts';
 import { getRelativeDate } from '../../dev/memoryApi/cannedResults';
 import { sampleProfiles } from '../../dev/sampleProfiles';
-import {
-  buildStatusIssueAlert,
-  buildTicketChangedAlert,
-  getPastTimestamp,
-} from '../../test/factories/alerts';
+import { buildStatusIssueAlert, buildTicketChangedAlert } from '../../test/factories/alerts';
 import { seedEnabledNotifications } from '../../test/factories/deadlines';
+import { getPastTimestamp } from '../../test/factories/timestamps';
 import { expect, test } from '../fixtures';
 
 const ALERTS_URL = /\/alerts\?since=/;
@@ -44,16 +39,9 @@ const alerts = [
   }),
 ];
 
-/** Imitates a return to the foreground. */
-function dispatchVisibilityChange(page: Page) {
-  return page.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
-  );
-}
-
 test('locked inbox', async ({ app, capture, t }) => {
   await app.launch({ profile });
-  await app.pressButton(new RegExp(`^${t('alerts.title')}$`));
+  await app.pressExactButton(t('alerts.title'));
   await expect(app.getText(t('alerts.locked.title'))).toBeVisible();
   await capture('alerts-locked');
 });
@@ -81,7 +69,7 @@ test('subscriber', async ({ app, capture, page, t }) => {
   await capture('alerts-empty');
 
   await page.route(ALERTS_URL, (route) => route.abort());
-  await dispatchVisibilityChange(page);
+  await app.returnToForeground();
   await expect(app.getText(t('alerts.downloadFailed'))).toBeVisible();
   await capture('alerts-error');
 
@@ -100,11 +88,9 @@ test('subscriber', async ({ app, capture, page, t }) => {
   await capture('alerts-monitor-badge');
 
   // Four days later, the sample inspection has had its reminder and no further daily run exists.
-  await app.pressButton('Open dev menu');
-  await app.pressButton('Add sample deadlines');
-  await expect(page.getByRole('button', { name: 'Open dev menu' })).toBeVisible();
+  await app.runRestartingDevAction('Add sample deadlines');
   await page.clock.setSystemTime(getPastTimestamp(-96));
-  await dispatchVisibilityChange(page);
+  await app.returnToForeground();
   await expect(app.getText(t('alerts.autoCheck.overdue', { date: '' }))).toBeVisible();
   await capture('alerts-monitor-overdue');
 

@@ -1,4 +1,3 @@
-import type { Route } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { sampleProfiles } from '../../dev/sampleProfiles';
@@ -7,9 +6,7 @@ import type { AppPage } from '../AppPage';
 import { expect, test } from '../fixtures';
 
 async function openSampleDeadlines(app: AppPage, t: TFunction) {
-  await app.pressButton('Open dev menu');
-  await app.pressButton('Add sample deadlines');
-  await expect(app.page.getByRole('button', { name: 'Open dev menu' })).toBeVisible();
+  await app.runRestartingDevAction('Add sample deadlines');
   await app.openTab(t('common.tabs.Deadlines'));
   await expect(app.getText('Insurance renewal')).toBeVisible();
 }
@@ -87,16 +84,13 @@ test('suggestions', async ({ app, capture, t }) => {
   await capture('deadlines-suggestion');
 });
 
-test('loading and error', async ({ app, context, capture, t }) => {
-  // SQLite loads as WebAssembly in the browser, so that request decides when the database opens.
-  const pendingRoutes: Route[] = [];
-  await context.route(/\.wasm/, (route) => void pendingRoutes.push(route));
+test('loading and error', async ({ app, capture, t }) => {
+  const abortDatabaseLoad = await app.blockDatabaseLoad();
   await app.launch();
   await app.openTab(t('common.tabs.Deadlines'));
   await capture('deadlines-loading');
 
-  await context.route(/\.wasm/, (route) => route.abort());
-  await Promise.all(pendingRoutes.map((route) => route.abort()));
+  abortDatabaseLoad();
   await expect(app.getText(t('common.loadFailed.title'))).toBeVisible();
   await capture('deadlines-error');
 });

@@ -1,18 +1,6 @@
 import { addCalendarDays, toNewYorkDate } from '../../src/domain/calendarDate';
-import type { AppPage } from '../AppPage';
-import { answerQuestion } from '../examActions';
+import { answerQuestion } from '../actions/exam';
 import { expect, test } from '../fixtures';
-
-function pressExactButton({ page }: AppPage, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-/** These actions restart the app, which closes the dev menu. */
-async function addSampleProgress(app: AppPage, actionTitle: string) {
-  await app.pressButton('Open dev menu');
-  await app.pressButton(actionTitle);
-  await expect(app.page.getByRole('button', { name: 'Open dev menu' })).toBeVisible();
-}
 
 test('free preview', async ({ app, page, capture, t }) => {
   await app.launch({ profile: { mode: 'candidate' } });
@@ -21,7 +9,7 @@ test('free preview', async ({ app, page, capture, t }) => {
   await app.pressButton(t('exam.home.setDate'));
   await page.getByRole('button', { name: t('common.close'), exact: true }).hover();
   await capture('exam-date-picker');
-  await pressExactButton(app, t('common.close'));
+  await app.pressExactButton(t('common.close'));
   await app.pressButton(t('exam.home.byTopic'));
   await capture('exam-topics-free');
   await app.pressButton(t('exam.categories.accessibility'));
@@ -39,7 +27,7 @@ test('first use of the unlock', async ({ app, page, capture, t }) => {
   await capture('exam-home-first-use');
   await app.pressButton(t('exam.weakTopics.title'));
   await capture('exam-weak-topics-empty');
-  await pressExactButton(app, t('common.back'));
+  await app.pressExactButton(t('common.back'));
   await app.pressButton(t('exam.history.title'));
   await expect(app.getText(t('exam.history.empty.title'))).toBeVisible();
   await capture('exam-history-empty');
@@ -48,13 +36,13 @@ test('first use of the unlock', async ({ app, page, capture, t }) => {
   await app.pressButton(t('exam.mock.start'));
   for (const choice of ['wrong', 'correct', 'correct'] as const) {
     await answerQuestion(page, choice);
-    await pressExactButton(app, t('exam.pager.next'));
+    await app.pressExactButton(t('exam.pager.next'));
   }
   await answerQuestion(page, 'correct');
-  await pressExactButton(app, t('exam.mock.flag'));
+  await app.pressExactButton(t('exam.mock.flag'));
   await capture('exam-mock-question');
-  await pressExactButton(app, t('exam.pager.next'));
-  await pressExactButton(app, t('common.close'));
+  await app.pressExactButton(t('exam.pager.next'));
+  await app.pressExactButton(t('common.close'));
   await capture('exam-mock-leave');
   await app.pressButton(t('exam.mock.leave.action'));
   await app.pressButton(t('exam.mock.take'));
@@ -67,9 +55,7 @@ test('first use of the unlock', async ({ app, page, capture, t }) => {
   await app.pressButton(t('exam.mock.keepWorking'));
 
   await page.clock.setSystemTime(Date.now() + 25 * 60 * 60_000);
-  await page.evaluate(() =>
-    document.dispatchEvent(new Event('visibilitychange', { bubbles: true })),
-  );
+  await app.returnToForeground();
   await expect(app.getText(t('exam.mock.expired.title'))).toBeVisible();
   await capture('exam-mock-expired');
   await app.runDevAction('Refund exam unlock');
@@ -80,12 +66,12 @@ test('first use of the unlock', async ({ app, page, capture, t }) => {
 test('study in progress', async ({ app, page, capture, t }) => {
   const examDate = addCalendarDays(toNewYorkDate(new Date()), 21);
   await app.launch({ profile: { mode: 'candidate', examDate }, purchases: ['examUnlock'] });
-  await addSampleProgress(app, 'Add five mock results');
+  await app.runRestartingDevAction('Add five mock results');
   await expect(app.getText(t('exam.home.accuracyBasis', { count: 400 }))).toBeVisible();
   await capture('exam-home');
   await app.pressButton(t('exam.weakTopics.title'));
   await capture('exam-weak-topics');
-  await pressExactButton(app, t('common.back'));
+  await app.pressExactButton(t('common.back'));
 
   await app.pressButton(t('exam.home.byTopic'));
   await capture('exam-topics');
@@ -96,8 +82,8 @@ test('study in progress', async ({ app, page, capture, t }) => {
   await app.pressButton(t('exam.practice.next'));
   await answerQuestion(page, 'correct');
   await capture('exam-practice-correct');
-  await pressExactButton(app, t('common.close'));
-  await pressExactButton(app, t('common.back'));
+  await app.pressExactButton(t('common.close'));
+  await app.pressExactButton(t('common.back'));
 
   await app.pressButton(t('exam.history.title'));
   await capture('exam-history');
@@ -111,7 +97,7 @@ test('study in progress', async ({ app, page, capture, t }) => {
 test('time running out', async ({ app, page, capture, t }) => {
   await page.clock.install();
   await app.launch({ profile: { mode: 'candidate' }, purchases: ['examUnlock'] });
-  await addSampleProgress(app, 'Add a mock with one minute left');
+  await app.runRestartingDevAction('Add a mock with one minute left');
   await expect(app.getText(t('exam.mock.unfinished'))).toBeVisible();
   await capture('exam-home-unfinished');
   await app.pressButton(t('exam.mock.resume'));
@@ -124,14 +110,12 @@ test('time running out', async ({ app, page, capture, t }) => {
   await capture('exam-review-unanswered');
 });
 
-test('database unavailable', async ({ app, context, page, capture, t }) => {
-  let failDownload = () => {};
-  const downloadFailure = new Promise<void>((resolve) => (failDownload = resolve));
-  await context.route(/\.wasm/, (route) => downloadFailure.then(() => route.abort()));
+test('database unavailable', async ({ app, page, capture, t }) => {
+  const abortDatabaseLoad = await app.blockDatabaseLoad();
   await app.launch({ profile: { mode: 'candidate' } });
   await expect(page.getByRole('progressbar', { name: t('common.loading') })).toBeVisible();
   await capture('exam-home-loading');
-  failDownload();
+  abortDatabaseLoad();
   await expect(app.getText(t('common.loadFailed.title'))).toBeVisible();
   await capture('exam-home-error');
 });

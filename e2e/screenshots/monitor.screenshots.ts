@@ -14,7 +14,6 @@ class MonitorPage {
 
   async launchSample(sampleName: keyof typeof sampleProfiles) {
     await this.app.launch({ profile: sampleProfiles[sampleName].values });
-    await this.app.sendServerRequest('POST', '/dev/source/reset');
     await this.app.openTab(this.t('common.tabs.Monitor'));
   }
 
@@ -38,7 +37,7 @@ class MonitorPage {
   }
 
   goBack() {
-    return this.app.pressButton(new RegExp(`^${this.t('common.back')}$`));
+    return this.app.pressExactButton(this.t('common.back'));
   }
 
   async captureResult(kind: CheckKind, stateName: string) {
@@ -58,10 +57,8 @@ class MonitorPage {
 }
 
 const test = baseTest.extend<{ monitor: MonitorPage }>({
-  monitor: async ({ app, t, capture }, provideFixture) => {
-    await provideFixture(new MonitorPage(app, t, capture));
-    await app.sendServerRequest('POST', '/dev/source/reset');
-  },
+  monitor: ({ app, t, capture }, provideFixture) =>
+    provideFixture(new MonitorPage(app, t, capture)),
 });
 
 test('empty profile', async ({ app, capture, t }) => {

@@ -3,7 +3,7 @@ import { expect, test } from '../fixtures';
 test('onboarding and Settings on first use', async ({ app, capture, page, t }) => {
   const openProfileSetup = async (mode: 'candidate' | 'both') => {
     await page.getByRole('radio', { name: t(`profile.modes.${mode}.title`) }).click();
-    await page.getByRole('button', { name: t('common.continue'), exact: true }).click();
+    await app.pressExactButton(t('common.continue'));
   };
   const getField = (field: 'tlcLicenseNumber' | 'plateState') =>
     page.getByLabel(t(`profile.fields.${field}.label`));

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { openTab, pressButton, renderApp } from '../../test/renderApp';
+import { openTab, pressButton } from '../../test/actions/controls';
+import { renderApp } from '../../test/renderApp';
 
 const DIALOG_TITLE = 'Delete all your data?';
 

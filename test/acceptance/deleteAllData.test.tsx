@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { confirmDeletion } from '../actions/settings';
 import { renderApp } from '../renderApp';
-import { confirmDeletion } from '../settingsActions';
 
 test("deleting a Pro user's data returns to onboarding and deletes the server's target", async () => {
   const { memoryApi } = await renderApp({

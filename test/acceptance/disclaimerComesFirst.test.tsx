@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { skipOnboarding } from '../actions/settings';
 import { renderApp } from '../renderApp';
-import { skipOnboarding } from '../settingsActions';
 
 test('a fresh install shows only the disclaimer until it is accepted', async () => {
   await renderApp({ profile: null });

@@ -3,8 +3,9 @@ import range from 'lodash/range';
 
 import { previewQuestions } from '../../src/content/questionBank';
 import type { Question } from '../../src/domain/exam/question';
-import { answerQuestion, freeCandidate } from '../examActions';
-import { pressButton, renderApp } from '../renderApp';
+import { pressButton } from '../actions/controls';
+import { answerQuestion, freeCandidate } from '../actions/exam';
+import { renderApp } from '../renderApp';
 
 test('for a free user, Mock Exam is locked and opens the Paywall', async () => {
   await renderApp(freeCandidate);

@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { readUnfinishedSession } from '../../src/services/database/mockSessions';
-import { answerQuestion, submitMockExam, unlockedCandidate } from '../examActions';
-import { pressButton, renderApp } from '../renderApp';
+import { pressButton } from '../actions/controls';
+import { answerQuestion, submitMockExam, unlockedCandidate } from '../actions/exam';
+import { renderApp } from '../renderApp';
 
 async function startMockExam() {
   const services = await renderApp(unlockedCandidate);

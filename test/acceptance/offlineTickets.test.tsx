@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { driverProfile } from '../factories/checks';
-import { launchApp, pressButton, renderApp } from '../renderApp';
+import { pressButton } from '../actions/controls';
+import { driverProfile } from '../factories/profile';
+import { setUpFakeTimers } from '../fakeTimers';
+import { launchApp, renderApp } from '../renderApp';
 
 // The list renders further rows from a timer.
-jest.useFakeTimers();
+setUpFakeTimers();
 
 test('offline, Tickets shows the saved list under a banner and disables Check now', async () => {
   const services = await renderApp({ profile: driverProfile });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderApp } from '../renderApp';
-import { enterText, openProfileSetup, readProfile, submitForm } from '../settingsActions';
+import { enterText, pressButton, submitForm } from '../actions/controls';
+import { openProfileSetup, readProfile } from '../actions/settings';
+import { renderApp } from '../renderApp';
 
 test('the plate "t 123 45c" with state NY is stored as T12345C', async () => {
   const services = await renderApp({ profile: null });

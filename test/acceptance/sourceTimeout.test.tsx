@@ -1,11 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildDriverResult } from '../../dev/memoryApi/cannedResults';
 import { readCheckResults } from '../../src/services/database/checkResults';
-import { createServicesWithResults, getPastTimestamp } from '../factories/checks';
-import { launchApp, pressButton } from '../renderApp';
+import { pressButton } from '../actions/controls';
+import { createServicesWithResults } from '../actions/monitor';
+import { getPastTimestamp } from '../factories/timestamps';
+import { advanceTime, setUpFakeTimers } from '../fakeTimers';
+import { launchApp } from '../renderApp';
 
-jest.useFakeTimers({ advanceTimers: true });
+setUpFakeTimers({ advanceTimers: true });
 
 test('a driver check that times out shows the error and keeps the prior result', async () => {
   const driver = buildDriverResult({ checkedAt: getPastTimestamp(1) });
@@ -15,7 +18,7 @@ test('a driver check that times out shows the error and keeps the prior result',
   services.memoryApi.fault = 'timeout';
   await pressButton('Check now: Driver');
   await screen.findByRole('button', { name: 'Check now: Driver', busy: true });
-  await act(() => jest.advanceTimersByTimeAsync(10_000));
+  await advanceTime(10_000);
 
   expect(await screen.findByText('Public source unavailable, try later')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^Driver/ })).toHaveTextContent(

@@ -1,10 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { driverProfile } from '../factories/checks';
-import { pressButton, renderApp } from '../renderApp';
+import { pressButton } from '../actions/controls';
+import { driverProfile } from '../factories/profile';
+import { setUpFakeTimers } from '../fakeTimers';
+import { renderApp } from '../renderApp';
 
 // The list renders further rows from a timer.
-jest.useFakeTimers();
+setUpFakeTimers();
 
 async function checkTickets() {
   const services = await renderApp({ profile: driverProfile });

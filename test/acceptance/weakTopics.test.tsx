@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { answerQuestion, unlockedCandidate } from '../examActions';
-import { pressButton, renderApp } from '../renderApp';
+import { pressButton } from '../actions/controls';
+import { answerQuestion, unlockedCandidate } from '../actions/exam';
+import { renderApp } from '../renderApp';
 
 test('after 5 wrong attempts in one category, Weak Topics lists that category', async () => {
   await renderApp(unlockedCandidate);

@@ -3,11 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { buildTicketNewAlert } from '../../dev/memoryApi/cannedAlerts';
 import type { DeadlineAlert } from '../../src/domain/alerts/alert';
 import type { ApiSchemas } from '../../src/domain/apiSchemas';
-
-/** Returns the timestamp `hourCount` hours before now. */
-export function getPastTimestamp(hourCount: number) {
-  return new Date(Date.now() - hourCount * 3_600_000).toISOString();
-}
+import { getPastTimestamp } from './timestamps';
 
 export function buildTicketChangedAlert(
   overrides: Partial<ApiSchemas['TicketChangedAlert']> = {},

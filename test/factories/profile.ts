@@ -2,6 +2,19 @@ import type { Profile } from '../../src/domain/profile';
 import { storedProfile } from '../../src/services/storage/storedProfile';
 import { seedStoredValue } from '../storageSeed';
 
+/** Has the identifiers of the canned results. */
+export const driverProfile = {
+  mode: 'driver',
+  tlcLicenseNumber: '5800001',
+  plateNumber: 'T123456C',
+  plateState: 'NY',
+} satisfies Partial<Profile>;
+
+export const candidateProfile = {
+  mode: 'candidate',
+  applicationNumber: '6100001',
+} satisfies Partial<Profile>;
+
 export function buildProfile(overrides: Partial<Profile> = {}): Profile {
   return {
     id: '00000000-0000-4000-8000-000000000001',

@@ -28,7 +28,11 @@ describe.each(sampleTimeZones)('in %s', (timeZone) => {
   });
 });
 
-test('open deadlines are sorted by due date, and an empty section is left out', () => {
+test('an empty section is omitted', () => {
+  expect(groupDeadlines([], today)).toEqual([]);
+});
+
+test('open deadlines are sorted by due date', () => {
   const deadlines = ['2027-09-01', '2027-03-01', '2027-05-01'].map((dueDate) =>
     buildDeadline({ dueDate }),
   );

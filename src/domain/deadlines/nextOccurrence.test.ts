@@ -10,7 +10,7 @@ describe.each(sampleTimeZones)('in %s', (timeZone) => {
     ["a green cab's inspection recurs 6 months from completion", 'inspection', true, '2028-04-30'],
     ['a drug test recurs a year from its due date', 'drugTest', true, '2028-11-20'],
     ['insurance recurs a year from its due date', 'insurance', false, '2028-11-20'],
-  ] as const)('%s', (_name, type, isGreenCab, expectedDueDate) => {
+  ] as const)('%s', (_description, type, isGreenCab, expectedDueDate) => {
     setTimeZone(timeZone);
     const deadline = buildDeadline({ type, dueDate: '2027-11-20' });
     expect(getNextOccurrence(deadline, { ...context, isGreenCab })?.input.dueDate).toBe(

@@ -80,7 +80,7 @@ describe('buildReminderSchedule', () => {
       'the deadline is completed',
       { deadlines: [buildDeadline({ completedAt: now.toISOString() })] },
     ],
-  ])('the schedule is empty when %s', (_condition, overrides) => {
+  ])('the schedule is empty when %s', (_description, overrides) => {
     expect(buildSchedule(overrides)).toEqual([]);
   });
 

@@ -3,8 +3,7 @@ import {
   buildTicketsResult,
   buildVehicleResult,
 } from '../../../dev/memoryApi/cannedResults';
-import { driverProfile } from '../../../test/factories/checks';
-import { buildProfile } from '../../../test/factories/profile';
+import { buildProfile, driverProfile } from '../../../test/factories/profile';
 import { getQueryKey, listCheckRequests, listQueryKeys } from './checkRequests';
 
 test.each([

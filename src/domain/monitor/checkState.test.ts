@@ -1,6 +1,6 @@
 import { buildDriverResult } from '../../../dev/memoryApi/cannedResults';
-import { driverProfile, getPastTimestamp } from '../../../test/factories/checks';
-import { buildProfile } from '../../../test/factories/profile';
+import { buildProfile, driverProfile } from '../../../test/factories/profile';
+import { getPastTimestamp } from '../../../test/factories/timestamps';
 import { buildCheckStates, type CheckAttempt } from './checkState';
 
 const savedResult = buildDriverResult({ checkedAt: getPastTimestamp(2) });

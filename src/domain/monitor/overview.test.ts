@@ -4,12 +4,9 @@ import {
   buildTicketsResult,
   buildVehicleResult,
 } from '../../../dev/memoryApi/cannedResults';
-import {
-  buildEmptyTicketsResult,
-  driverProfile,
-  getPastTimestamp,
-} from '../../../test/factories/checks';
-import { buildProfile } from '../../../test/factories/profile';
+import { buildEmptyTicketsResult } from '../../../test/factories/checks';
+import { buildProfile, driverProfile } from '../../../test/factories/profile';
+import { getPastTimestamp } from '../../../test/factories/timestamps';
 import type { Profile } from '../profile';
 import type { SavedResults } from './checks';
 import { buildCheckStates } from './checkState';

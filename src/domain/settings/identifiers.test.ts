@@ -78,7 +78,7 @@ test.each([
   ['a new plate and license', 'T1C', { plateNumber: 'T2C', vehicleLicenseNumber: '2222' }, false],
 ])(
   'detection of the previous vehicle license after %s',
-  (_name, plateNumber, changes, expected) => {
+  (_description, plateNumber, changes, expected) => {
     const saved = buildProfile({ plateNumber, vehicleLicenseNumber: '1111' });
     expect(keepsPreviousVehicleLicense(saved, { ...saved, ...changes })).toBe(expected);
   },

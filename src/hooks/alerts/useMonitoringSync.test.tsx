@@ -2,19 +2,24 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildTicketNewAlert } from '../../../dev/memoryApi/cannedAlerts';
 import { buildDriverResult } from '../../../dev/memoryApi/cannedResults';
+import { createSubscriberServices, launchSubscriberApp } from '../../../test/actions/alerts';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  selectOption,
+  submitForm,
+} from '../../../test/actions/controls';
 import type { TestServices } from '../../../test/createTestServices';
 import { seedEnabledNotifications } from '../../../test/factories/deadlines';
-import { launchApp, openTab, pressButton, restartApp, setAppState } from '../../../test/renderApp';
-import { enterText, selectOption, submitForm } from '../../../test/settingsActions';
-import { createSubscriberServices, launchSubscriberApp } from '../../../test/subscriberApp';
+import { advanceTime, setUpFakeTimers } from '../../../test/fakeTimers';
+import { launchApp, restartApp, returnToForeground, setAppState } from '../../../test/renderApp';
 import { getQueryKey } from '../../domain/monitor/checkRequests';
-import { en } from '../../i18n/en';
 import { writeCheckResult } from '../../services/database/checkResults';
 
 const initialQueryKeys = ['driver:5800001', 'vehicle:T123456C:NY:', 'tickets:T123456C:NY'];
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+setUpFakeTimers();
 
 function getTarget({ memoryApi }: TestServices) {
   return [...memoryApi.monitoring.targets.values()].pop();
@@ -37,7 +42,7 @@ function findUnreadBadge() {
 async function changePlate(plate: string) {
   await openTab('Settings');
   await pressButton(/Edit profile/);
-  await enterText(en.profile.fields.plateNumber.label, plate);
+  await enterText('Plate or medallion number', plate);
   await submitForm('Save');
   await screen.findByRole('tab', { name: 'Settings' });
 }
@@ -74,7 +79,7 @@ describe('target', () => {
       createSubscriberServices({ profile: { applicationNumber: '6100001' } }),
     );
     await openTab('Settings');
-    await pressButton(en.profile.mode);
+    await pressButton(/^Mode/);
     await selectOption(/getting my license/);
     await waitFor(() => expect(getTargetQueryKeys(services)).toEqual(['application:6100001']));
   });
@@ -96,7 +101,7 @@ describe('target', () => {
     await changePlate('');
     expect(getTargetQueryKeys(services)).toEqual(initialQueryKeys);
     services.memoryApi.fault = null;
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await advanceTime(30_000);
     await waitFor(() => expect(getTargetQueryKeys(services)).toEqual(['driver:5800001']));
   });
 
@@ -112,8 +117,7 @@ describe('target', () => {
   test('it is sent for the new device id after a re-registration', async () => {
     const { api, memoryApi } = await launchSubscriberApp();
     memoryApi.rejectedDeviceIds.add((await api.getCredential()).deviceId);
-    setAppState('background');
-    setAppState('active');
+    returnToForeground();
     await waitFor(() => expect(memoryApi.monitoring.targets.size).toBe(2));
   });
 });
@@ -179,10 +183,7 @@ describe('socket', () => {
 
 describe('without a socket', () => {
   const triggers: Record<string, (services: TestServices) => unknown> = {
-    'a return to the foreground': () => {
-      setAppState('background');
-      setAppState('active');
-    },
+    'a return to the foreground': returnToForeground,
     'a reconnection': ({ networkStatus }) => {
       act(() => networkStatus.setOnline(false));
       act(() => networkStatus.setOnline(true));
@@ -191,12 +192,15 @@ describe('without a socket', () => {
     'a manual check': () => pressButton('Check now: Tickets'),
   };
 
-  test.each(Object.entries(triggers))('%s downloads new alerts', async (_name, runTrigger) => {
-    const services = createSubscriberServices({ storage: {} });
-    services.memoryApi.monitoring.acceptsSockets = false;
-    await launchSubscriberApp(services);
-    services.memoryApi.monitoring.addAlerts([buildTicketNewAlert()]);
-    await runTrigger(services);
-    expect(await findUnreadBadge()).toBeOnTheScreen();
-  });
+  test.each(Object.entries(triggers))(
+    '%s downloads new alerts',
+    async (_description, runTrigger) => {
+      const services = createSubscriberServices({ storage: {} });
+      services.memoryApi.monitoring.acceptsSockets = false;
+      await launchSubscriberApp(services);
+      services.memoryApi.monitoring.addAlerts([buildTicketNewAlert()]);
+      await runTrigger(services);
+      expect(await findUnreadBadge()).toBeOnTheScreen();
+    },
+  );
 });

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { act, renderHook } from '@testing-library/react-native';
+import { renderHook } from '@testing-library/react-native';
 import type { PropsWithChildren } from 'react';
 import { I18nextProvider } from 'react-i18next';
 
@@ -8,20 +8,17 @@ import type { MemoryApiFault } from '../../../dev/memoryApi/MemoryApi';
 import type { AppSeed } from '../../../test/appSeed';
 import { createTestServices, type TestServices } from '../../../test/createTestServices';
 import { readCachedFeatures, seedStoreState } from '../../../test/factories/purchases';
+import { advanceTime, setUpFakeTimers } from '../../../test/fakeTimers';
 import { QueryProvider } from '../../context/QueryProvider';
 import { ServicesContext } from '../../context/ServicesContext';
 import { ToastProvider } from '../../context/ToastProvider';
 import { createI18n } from '../../i18n/createI18n';
 import { useEntitlementSync, useProDeviceId } from './useEntitlementSync';
 
+const SYNC_DURATION_MS = 100;
 const i18n = createI18n('en');
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
-function advanceTime(milliseconds = 100) {
-  return act(() => jest.advanceTimersByTimeAsync(milliseconds));
-}
+setUpFakeTimers();
 
 async function startSync(seed: AppSeed, fault: MemoryApiFault | null = null) {
   const services = createTestServices(seed);
@@ -42,7 +39,7 @@ async function startSync(seed: AppSeed, fault: MemoryApiFault | null = null) {
     },
     { wrapper },
   );
-  await advanceTime();
+  await advanceTime(SYNC_DURATION_MS);
   return { ...services, getProDeviceId: () => result.current };
 }
 
@@ -53,13 +50,13 @@ function getRefreshRequests({ memoryApi }: TestServices) {
 function returnToForeground() {
   focusManager.setFocused(false);
   focusManager.setFocused(true);
-  return advanceTime();
+  return advanceTime(SYNC_DURATION_MS);
 }
 
 function reconnectNetwork({ networkStatus }: TestServices) {
   networkStatus.setOnline(false);
   networkStatus.setOnline(true);
-  return advanceTime();
+  return advanceTime(SYNC_DURATION_MS);
 }
 
 test('a free user sends no request', async () => {
@@ -84,7 +81,7 @@ test('an expired subscription leaves the exam unlock', async () => {
   const { billing, storage } = await startSync({ purchases: ['monitorPro', 'examUnlock'] });
 
   await billing.revokeFeature('monitorPro');
-  await advanceTime();
+  await advanceTime(SYNC_DURATION_MS);
 
   expect(await readCachedFeatures(storage)).toEqual(['examUnlock']);
 });
@@ -146,7 +143,7 @@ test('a new device id gets the evidence again', async () => {
   const rejectedCredential = await services.api.getCredential();
 
   const { deviceId } = await services.api.getCredential(rejectedCredential);
-  await advanceTime();
+  await advanceTime(SYNC_DURATION_MS);
 
   expect(getRefreshRequests(services).at(-1)?.deviceId).toBe(deviceId);
 });

@@ -3,6 +3,12 @@ import { SectionList } from 'react-native';
 
 import { buildTicketNewAlert } from '../../../dev/memoryApi/cannedAlerts';
 import { getRelativeDate } from '../../../dev/memoryApi/cannedResults';
+import {
+  createSubscriberServices,
+  launchSubscriberApp,
+  openInbox,
+} from '../../../test/actions/alerts';
+import { pressButton } from '../../../test/actions/controls';
 import type { AppSeed } from '../../../test/appSeed';
 import {
   buildAlertHistory,
@@ -10,12 +16,8 @@ import {
   buildTicketChangedAlert,
 } from '../../../test/factories/alerts';
 import { buildDeadline, seedEnabledNotifications } from '../../../test/factories/deadlines';
-import { launchApp, pressButton } from '../../../test/renderApp';
-import {
-  createSubscriberServices,
-  launchSubscriberApp,
-  openInbox,
-} from '../../../test/subscriberApp';
+import { setUpFakeTimers } from '../../../test/fakeTimers';
+import { launchApp } from '../../../test/renderApp';
 import type { CheckAlert } from '../../domain/alerts/alert';
 import type { AlertSection } from '../../domain/alerts/alertSections';
 import { insertAlerts, listAlerts } from '../../services/database/alerts';
@@ -23,8 +25,7 @@ import { saveDeadline } from '../../services/database/deadlines';
 
 const dueDeadline = buildDeadline({ dueDate: getRelativeDate(4), reminderOffsetsDays: [7] });
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+setUpFakeTimers();
 
 async function renderInbox(alerts: CheckAlert[], seed?: AppSeed) {
   const services = createSubscriberServices(seed);
@@ -124,7 +125,7 @@ describe('states', () => {
     expect(screen.getByText(/^You are offline\. New alerts/)).toBeOnTheScreen();
   });
 
-  test('a failed download is reported, and its retry loads the alerts', async () => {
+  test('a failed download can be retried', async () => {
     const services = createSubscriberServices();
     services.memoryApi.fault = 'serverError';
     services.memoryApi.monitoring.addAlerts([buildTicketNewAlert()]);
@@ -167,7 +168,7 @@ describe('opening an alert', () => {
     expect(screen.queryByText('Total due', { includeHiddenElements: true })).toBeNull();
   });
 
-  test('an elapsed reminder is listed, and opens its deadline', async () => {
+  test('the alert of an elapsed reminder opens its deadline', async () => {
     const services = createSubscriberServices();
     await saveDeadline(services.database, dueDeadline);
     await launchSubscriberApp(services);
@@ -205,7 +206,7 @@ describe('tapping a notification', () => {
     await waitFor(() => expect(screen.getByText('No alerts yet')).toBeOnTheScreen());
   });
 
-  test('a reminder that launches the app opens its deadline and leaves its alert read', async () => {
+  test('a reminder that launches the app marks its alert as read', async () => {
     const services = createSubscriberServices();
     await saveDeadline(services.database, dueDeadline);
     services.push.tapNotification({ deadlineId: dueDeadline.id });

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { getPastTimestamp } from '../../../test/factories/alerts';
+import { createSubscriberServices, launchSubscriberApp } from '../../../test/actions/alerts';
+import { getPastTimestamp } from '../../../test/factories/timestamps';
+import { setUpFakeTimers } from '../../../test/fakeTimers';
 import { launchApp } from '../../../test/renderApp';
-import { createSubscriberServices, launchSubscriberApp } from '../../../test/subscriberApp';
 import { updateMonitoringState } from '../../services/database/monitoringState';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+setUpFakeTimers();
 
 /** The phone of a subscriber who last opened the app three days ago. */
 async function createServicesWithOldRun() {

@@ -1,12 +1,13 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
 import { createFakePurchase, type FakeStoreState } from '../../../dev/FakeBilling';
+import { openTab, pressButton, selectOption } from '../../../test/actions/controls';
 import { createTestServices, type TestServices } from '../../../test/createTestServices';
 import { readCachedFeatures, seedStoreState } from '../../../test/factories/purchases';
-import { launchApp, openTab, pressButton } from '../../../test/renderApp';
+import { launchApp } from '../../../test/renderApp';
 
-jest.mock('expo-linking', () => ({ openURL: jest.fn(() => Promise.resolve(true)) }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn().mockResolvedValue(true) }));
 
 const TRIAL_BUTTON = 'Start 7-day free trial';
 const EXAM_BUTTON = 'Unlock for $9.99';
@@ -106,7 +107,7 @@ describe('purchase', () => {
     const { billing } = await openPaywall('Rooflight Pro');
     const purchase = jest.spyOn(billing, 'purchase');
 
-    fireEvent.press(await screen.findByRole('radio', { name: /Monthly/ }));
+    await selectOption(/Monthly/);
     await pressButton(TRIAL_BUTTON);
     await screen.findByText('Not now');
 

@@ -1,15 +1,20 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { getWrongIndex } from '../../../dev/sampleExamProgress';
+import { pressButton } from '../../../test/actions/controls';
+import {
+  findDisplayedQuestion,
+  freeCandidate,
+  unlockedCandidate,
+} from '../../../test/actions/exam';
 import { createTestServices } from '../../../test/createTestServices';
-import { findDisplayedQuestion, freeCandidate, unlockedCandidate } from '../../../test/examActions';
 import { seedPracticeAnswers } from '../../../test/factories/exam';
-import { launchApp, pressButton, renderApp } from '../../../test/renderApp';
+import { advanceTime, setUpFakeTimers } from '../../../test/fakeTimers';
+import { launchApp, renderApp } from '../../../test/renderApp';
 import { previewQuestions, questionBank } from '../../content/questionBank';
 import { gradeAnswer } from '../../domain/exam/score';
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 9, 23, 30), advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
+setUpFakeTimers({ now: new Date(2027, 0, 9, 23, 30), advanceTimers: true });
 
 test.each([
   ['2027-01-30', '21 days to go'],
@@ -23,7 +28,7 @@ test.each([
 test('the days left change at midnight while the app is open', async () => {
   await renderApp({ profile: { mode: 'candidate', examDate: '2027-01-11' } });
   await screen.findByText('2 days to go');
-  await act(() => jest.advanceTimersByTimeAsync(32 * 60_000));
+  await advanceTime(32 * 60_000);
   expect(await screen.findByText('1 day to go')).toBeOnTheScreen();
 });
 

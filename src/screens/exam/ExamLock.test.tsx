@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { seedMockResult, seedMockSession } from '../../../dev/sampleExamProgress';
+import { pressButton } from '../../../test/actions/controls';
+import { answerQuestion, freeCandidate, unlockedCandidate } from '../../../test/actions/exam';
 import { createTestServices } from '../../../test/createTestServices';
-import { answerQuestion, freeCandidate, unlockedCandidate } from '../../../test/examActions';
-import { launchApp, pressButton, renderApp } from '../../../test/renderApp';
+import { launchApp, renderApp } from '../../../test/renderApp';
 import { questionBank } from '../../content/questionBank';
 
 const paidQuestions = questionBank.filter(({ previewFree }) => !previewFree).slice(0, 5);

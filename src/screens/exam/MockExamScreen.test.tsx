@@ -4,22 +4,23 @@ import { subHours } from 'date-fns/subHours';
 import { BackHandler } from 'react-native';
 
 import { seedMockSession } from '../../../dev/sampleExamProgress';
-import { createTestServices } from '../../../test/createTestServices';
+import { pressButton } from '../../../test/actions/controls';
 import {
   answerQuestion,
   findDisplayedQuestion,
   submitMockExam,
   unlockedCandidate,
-} from '../../../test/examActions';
-import { launchApp, pressButton, restartApp, setAppState } from '../../../test/renderApp';
+} from '../../../test/actions/exam';
+import { createTestServices } from '../../../test/createTestServices';
+import { setUpFakeTimers } from '../../../test/fakeTimers';
+import { launchApp, restartApp, setAppState } from '../../../test/renderApp';
 import { questionBank } from '../../content/questionBank';
 import { MOCK_DURATION_MS, type MockSession } from '../../domain/exam/mockSession';
 
 const questions = questionBank.slice(0, 4);
 const MINUTE_MS = 60_000;
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 0, 9, 12), advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
+setUpFakeTimers({ now: new Date(2027, 0, 9, 12), advanceTimers: true });
 
 async function launchWithSession(overrides?: Partial<MockSession>) {
   const services = createTestServices(unlockedCandidate);

@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { seedMockResult } from '../../../dev/sampleExamProgress';
+import { pressButton } from '../../../test/actions/controls';
+import { unlockedCandidate } from '../../../test/actions/exam';
 import { createTestServices } from '../../../test/createTestServices';
-import { unlockedCandidate } from '../../../test/examActions';
 import { buildQuestions } from '../../../test/factories/exam';
-import { launchApp, pressButton } from '../../../test/renderApp';
+import { launchApp } from '../../../test/renderApp';
 import { questionBank } from '../../content/questionBank';
 
 const questions = questionBank.slice(0, 80);

@@ -2,14 +2,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { speak, stop } from 'expo-speech';
 import { AccessibilityInfo } from 'react-native';
 
-import { createTestServices } from '../../../test/createTestServices';
+import { pressButton } from '../../../test/actions/controls';
 import {
   answerQuestion,
   findDisplayedQuestion,
   freeCandidate,
   unlockedCandidate,
-} from '../../../test/examActions';
-import { launchApp, pressButton, renderApp, restartApp } from '../../../test/renderApp';
+} from '../../../test/actions/exam';
+import { createTestServices } from '../../../test/createTestServices';
+import { launchApp, renderApp, restartApp } from '../../../test/renderApp';
 import { formatQuestion, type Question } from '../../domain/exam/question';
 
 jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: jest.fn() }));

@@ -5,11 +5,12 @@ import {
   buildApplicationResult,
   getRelativeDate,
 } from '../../../dev/memoryApi/cannedResults';
-import { candidateProfile, createServicesWithResults } from '../../../test/factories/checks';
-import { launchApp, openTab, pressButton } from '../../../test/renderApp';
+import { openTab, pressButton } from '../../../test/actions/controls';
+import { createServicesWithResults } from '../../../test/actions/monitor';
+import { readProfile } from '../../../test/actions/settings';
+import { candidateProfile } from '../../../test/factories/profile';
+import { launchApp } from '../../../test/renderApp';
 import type { ApplicationResult } from '../../domain/monitor/checks';
-import { storedProfile } from '../../services/storage/storedProfile';
-import { readStoredValue } from '../../services/storage/storedValue';
 
 async function openApplication(overrides: Partial<ApplicationResult> = {}) {
   const services = await launchApp(
@@ -48,8 +49,8 @@ test('a number with letters shows the digits hint', async () => {
 
 test('accepting driver mode after approval changes the mode and opens the profile form', async () => {
   const application = buildApplicationRecord({ status: 'approved' });
-  const { storage } = await openApplication({ application, deadlineDate: null });
+  const services = await openApplication({ application, deadlineDate: null });
   await pressButton('Switch to driver mode');
   expect(await screen.findByRole('button', { name: 'Save' })).toBeOnTheScreen();
-  expect(await readStoredValue(storage, storedProfile)).toMatchObject({ mode: 'driver' });
+  expect(await readProfile(services)).toMatchObject({ mode: 'driver' });
 });

@@ -7,8 +7,9 @@ import {
   buildDriverResult,
   buildVehicleResult,
 } from '../../../dev/memoryApi/cannedResults';
-import { createServicesWithResults } from '../../../test/factories/checks';
-import { launchApp, pressButton } from '../../../test/renderApp';
+import { pressButton } from '../../../test/actions/controls';
+import { createServicesWithResults } from '../../../test/actions/monitor';
+import { launchApp } from '../../../test/renderApp';
 import type { DriverResult, VehicleResult } from '../../domain/monitor/checks';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }));
@@ -62,5 +63,7 @@ test('an official channel dials its number', async () => {
 test('Report a problem opens the support form', async () => {
   await openResult(buildDriverResult());
   await pressButton('Report a problem');
-  expect(await screen.findByRole('heading', { name: 'Report a problem' })).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('heading', { name: 'Does a result look wrong?' }),
+  ).toBeOnTheScreen();
 });

@@ -7,19 +7,13 @@ import {
   buildVehicleResult,
 } from '../../../dev/memoryApi/cannedResults';
 import { createErrorResponse } from '../../../dev/memoryApi/defineRoute';
-import {
-  buildEmptyTicketsResult,
-  createServicesWithResults,
-  driverProfile,
-  getPastTimestamp,
-} from '../../../test/factories/checks';
-import {
-  launchApp,
-  pressButton,
-  renderApp,
-  restartApp,
-  setAppState,
-} from '../../../test/renderApp';
+import { pressButton } from '../../../test/actions/controls';
+import { createServicesWithResults } from '../../../test/actions/monitor';
+import { buildEmptyTicketsResult } from '../../../test/factories/checks';
+import { driverProfile } from '../../../test/factories/profile';
+import { getPastTimestamp } from '../../../test/factories/timestamps';
+import { setUpFakeTimers } from '../../../test/fakeTimers';
+import { launchApp, renderApp, restartApp, setAppState } from '../../../test/renderApp';
 
 const UNAVAILABLE_MESSAGE = 'Public source unavailable, try later';
 const delistedResult = buildDriverResult({
@@ -28,8 +22,7 @@ const delistedResult = buildDriverResult({
   driver: null,
 });
 
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true }));
-afterEach(() => jest.useRealTimers());
+setUpFakeTimers({ advanceTimers: true });
 
 async function launchWithClearResults() {
   const checkedAt = getPastTimestamp(1);

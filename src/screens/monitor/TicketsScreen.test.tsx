@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
 
@@ -7,18 +7,18 @@ import {
   buildTicketsResult,
   getRelativeDate,
 } from '../../../dev/memoryApi/cannedResults';
-import {
-  buildEmptyTicketsResult,
-  createServicesWithResults,
-  getPastTimestamp,
-} from '../../../test/factories/checks';
-import { launchApp, pressButton } from '../../../test/renderApp';
+import { pressButton, selectOption } from '../../../test/actions/controls';
+import { createServicesWithResults } from '../../../test/actions/monitor';
+import { buildEmptyTicketsResult } from '../../../test/factories/checks';
+import { getPastTimestamp } from '../../../test/factories/timestamps';
+import { setUpFakeTimers } from '../../../test/fakeTimers';
+import { launchApp } from '../../../test/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn().mockResolvedValue(true) }));
 jest.mock('expo-linking', () => ({ openURL: jest.fn().mockResolvedValue(true) }));
 
 // The list renders further rows from a timer.
-jest.useFakeTimers();
+setUpFakeTimers();
 
 async function openTickets(result = buildTicketsResult({ checkedAt: getPastTimestamp(1) })) {
   const services = await launchApp(await createServicesWithResults([result]));
@@ -27,15 +27,11 @@ async function openTickets(result = buildTicketsResult({ checkedAt: getPastTimes
   return services;
 }
 
-async function selectAllTickets() {
-  fireEvent.press(await screen.findByRole('radio', { name: /^All/ }));
-}
-
 test('a paid ticket appears only under All', async () => {
   await openTickets();
   await screen.findByText('Fire hydrant');
   expect(screen.queryByText('Paid')).toBeNull();
-  await selectAllTickets();
+  await selectOption(/^All/);
   expect(await screen.findByText('Paid')).toBeOnTheScreen();
 });
 
@@ -44,7 +40,7 @@ test('tickets that are no longer listed stay under All and leave the total', asy
   memoryApi.checks.results.tickets = buildEmptyTicketsResult();
   await pressButton('Check now');
   expect(await screen.findByText('$0.00')).toBeOnTheScreen();
-  await selectAllTickets();
+  await selectOption(/^All/);
   expect(await screen.findAllByText('No longer listed')).toHaveLength(3);
 });
 

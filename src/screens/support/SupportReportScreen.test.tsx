@@ -1,9 +1,15 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { createErrorResponse } from '../../../dev/memoryApi/defineRoute';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  setSwitch,
+  submitForm,
+} from '../../../test/actions/controls';
 import type { AppSeed } from '../../../test/appSeed';
-import { openTab, pressButton, renderApp, restartApp } from '../../../test/renderApp';
-import { enterText, submitForm } from '../../../test/settingsActions';
+import { renderApp, restartApp } from '../../../test/renderApp';
 import { seedStoredValue } from '../../../test/storageSeed';
 import { storedReportDraft } from '../../services/storage/storedReportDraft';
 
@@ -52,18 +58,18 @@ test('a report holds only the topic and the message by default', async () => {
 
 test('the attached file is the text that the form shows', async () => {
   const { fetch } = await renderReportForm();
-  fireEvent(screen.getByRole('switch', { name: 'Attach a details file' }), 'valueChange', true);
+  await setSwitch('Attach a details file', true);
   await enterText(MESSAGE_LABEL, MESSAGE);
-  const shownText: unknown = screen.getByText(/App version/).props.children;
+  const displayedText: unknown = screen.getByText(/App version/).props.children;
   const file = (await sendReport(fetch)).details as File;
-  expect([file.name, await file.text()]).toEqual(['details.txt', shownText]);
+  expect([file.name, await file.text()]).toEqual(['details.txt', displayedText]);
 });
 
 test.each([
   ['an empty message', MESSAGE_LABEL, ' ', 'Tell us what happened.'],
   ['an oversized message', MESSAGE_LABEL, 'x'.repeat(5001), /It has 5001/],
   ['a malformed address', ADDRESS_LABEL, 'ana@example', /Enter an address like/],
-])('%s is refused with its reason', async (_name, label, text, expectedError) => {
+])('%s is refused with its reason', async (_description, label, text, expectedError) => {
   const { services } = await renderReportForm();
   await enterText(MESSAGE_LABEL, MESSAGE);
   await enterText(label, text);

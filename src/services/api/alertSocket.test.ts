@@ -1,11 +1,11 @@
 import { createTestServices } from '../../../test/createTestServices';
+import { setUpFakeTimers } from '../../../test/fakeTimers';
 import { subscribeToAlertSignals } from './alertSocket';
 
 // Each reconnection then waits for the upper bound of its jitter.
 jest.mock('lodash/random', () => (_lowerBound: number, upperBound: number) => upperBound);
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+setUpFakeTimers();
 
 async function createSubscription(services = createTestServices()) {
   const listener = jest.fn();

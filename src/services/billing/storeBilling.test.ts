@@ -101,13 +101,16 @@ test.each([
   ['acknowledged', { isAcknowledged: true }, 0],
   ['pending', { isPending: true }, 0],
   ['unknown', { storeProductId: 'coins' }, 0],
-])('only a completed new purchase is acknowledged: %s', async (_kind, purchase, expectedCount) => {
-  const { acknowledgePurchase, billing } = createPlayAccount(purchase);
+])(
+  'only a completed new purchase is acknowledged: %s',
+  async (_description, purchase, expectedCount) => {
+    const { acknowledgePurchase, billing } = createPlayAccount(purchase);
 
-  await billing.getEntitlements();
+    await billing.getEntitlements();
 
-  expect(acknowledgePurchase).toHaveBeenCalledTimes(expectedCount);
-});
+    expect(acknowledgePurchase).toHaveBeenCalledTimes(expectedCount);
+  },
+);
 
 test('a failed acknowledgement does not hide the purchase', async () => {
   const { acknowledgePurchase, billing } = createPlayAccount({});

@@ -1,5 +1,5 @@
-import { createTestServices } from '../../../test/createTestServices';
 import { buildDeadlineAlert, buildStatusIssueAlert } from '../../../test/factories/alerts';
+import { createTestDatabase } from '../../../test/testDatabase';
 import type { Alert } from '../../domain/alerts/alert';
 import {
   countUnreadAlerts,
@@ -16,7 +16,7 @@ const alerts = [
 ];
 
 async function createDatabase(initialAlerts: Alert[]) {
-  const { database } = createTestServices();
+  const database = createTestDatabase();
   await insertAlerts(database, initialAlerts);
   return database;
 }

@@ -1,17 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildQuestions } from '../../../test/factories/exam';
-import { openTestConnection } from '../../../test/openTestConnection';
+import { createTestDatabase } from '../../../test/testDatabase';
 import { gradeAnswer } from '../../domain/exam/score';
 import { insertAttempts, readStatistics } from './attempts';
-import { Database } from './database';
-import { migrations } from './migrations';
+import type { Database } from './database';
 
 const question = buildQuestions(1)[0]!;
 let database: Database;
 
 beforeEach(() => {
-  database = new Database(openTestConnection, migrations);
+  database = createTestDatabase();
 });
 
 function saveAttempt(chosenIndex: number | null, attemptedAt = '2027-01-09T12:00:00.000Z') {

@@ -1,14 +1,13 @@
-import { openTestConnection } from '../../../test/openTestConnection';
+import { createTestDatabase } from '../../../test/testDatabase';
 import { startCooldown } from './checkCooldowns';
-import { Database } from './database';
-import { migrations } from './migrations';
+import type { Database } from './database';
 
 const START_MS = Date.UTC(2027, 2, 1);
 const request = { kind: 'tickets', plate: 'T123456C', state: 'NY' } as const;
 
 let database: Database;
 beforeEach(async () => {
-  database = new Database(openTestConnection, migrations);
+  database = createTestDatabase();
   await startCooldown(database, request, START_MS);
 });
 

@@ -3,12 +3,11 @@ import {
   buildTicket,
   buildTicketsResult,
 } from '../../../dev/memoryApi/cannedResults';
-import { openTestConnection } from '../../../test/openTestConnection';
+import { createTestDatabase } from '../../../test/testDatabase';
 import type { TicketsResult } from '../../domain/monitor/checks';
 import { mergeTicketHistory } from '../../domain/monitor/ticketHistory';
 import { readCheckResults, readTickets, writeCheckResult } from './checkResults';
-import { Database } from './database';
-import { migrations } from './migrations';
+import type { Database } from './database';
 
 const DAY_1 = '2027-03-01T10:30:00Z';
 const DAY_2 = '2027-03-02T10:30:00Z';
@@ -16,7 +15,7 @@ const DAY_9 = '2027-03-09T10:30:00Z';
 
 let database: Database;
 beforeEach(() => {
-  database = new Database(openTestConnection, migrations);
+  database = createTestDatabase();
 });
 
 /** Saves a result with `summonsNumbers` and returns the rows that the Tickets screen would list. */

@@ -1,4 +1,4 @@
-import { openTestConnection } from '../../../test/openTestConnection';
+import { openTestConnection } from '../../../test/testDatabase';
 import { Database } from './database';
 
 const createNotes = 'CREATE TABLE notes (text TEXT)';

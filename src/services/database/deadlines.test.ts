@@ -1,19 +1,18 @@
 import { buildDeadline } from '../../../test/factories/deadlines';
-import { openTestConnection } from '../../../test/openTestConnection';
-import { Database } from './database';
+import { createTestDatabase } from '../../../test/testDatabase';
+import type { Database } from './database';
 import {
   deleteDeadline,
   listDeadlines,
   listHandledSuggestionKeys,
   saveDeadline,
 } from './deadlines';
-import { migrations } from './migrations';
 
 const suggestionKey = 'drugTest:2027-03-04';
 let database: Database;
 
 beforeEach(() => {
-  database = new Database(openTestConnection, migrations);
+  database = createTestDatabase();
 });
 
 test('a deadline is read back unchanged, with quotes and emoji', async () => {

@@ -2,12 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { seedMockResult } from '../../../dev/sampleExamProgress';
 import { buildQuestions } from '../../../test/factories/exam';
-import { openTestConnection } from '../../../test/openTestConnection';
+import { createTestDatabase } from '../../../test/testDatabase';
 import { createMockSession, gradeMockSession } from '../../domain/exam/mockSession';
 import { sumScores } from '../../domain/exam/progress';
 import { readStatistics } from './attempts';
-import { Database } from './database';
-import { migrations } from './migrations';
+import type { Database } from './database';
 import {
   insertMockSession,
   listMockSummaries,
@@ -32,7 +31,7 @@ const result = gradeMockSession(session, bank, new Date('2027-01-09T13:00:00.000
 let database: Database;
 
 beforeEach(async () => {
-  database = new Database(openTestConnection, migrations);
+  database = createTestDatabase();
   await insertMockSession(database, newSession);
   await updateMockSession(database, session);
 });

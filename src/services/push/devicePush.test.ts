@@ -60,7 +60,7 @@ test.each([
     'denied',
     { status: 'denied', granted: true, canAskAgain: true },
   ],
-])('the permission for %s is %s', async (_state, expectedPermission, response) => {
+])('the permission for %s is %s', async (_description, expectedPermission, response) => {
   library.getPermissionsAsync.mockResolvedValue(
     response as Notifications.NotificationPermissionsStatus,
   );

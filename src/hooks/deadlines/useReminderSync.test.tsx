@@ -1,15 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { openTab, pressButton, setSwitch } from '../../../test/actions/controls';
 import {
   chooseDueDate,
   expectScheduledReminders,
   openDeadlines,
   proWithNotifications,
-  setSwitch,
-  setUpFixedDate,
-} from '../../../test/deadlineScreens';
+} from '../../../test/actions/deadlines';
 import { buildProfile } from '../../../test/factories/profile';
-import { openTab, pressButton, restartApp, setAppState } from '../../../test/renderApp';
+import { setUpFixedDate } from '../../../test/fakeTimers';
+import { restartApp, returnToForeground } from '../../../test/renderApp';
 import { setTimeZone } from '../../../test/timeZone';
 import { storedProfile } from '../../services/storage/storedProfile';
 import { writeStoredValue } from '../../services/storage/storedValue';
@@ -30,11 +30,6 @@ async function openWithScheduledReminder() {
     },
   ]);
   return services;
-}
-
-function returnToForeground() {
-  setAppState('background');
-  setAppState('active');
 }
 
 test('editing the due date replaces the reminder', async () => {

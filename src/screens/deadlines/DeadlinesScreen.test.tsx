@@ -1,8 +1,10 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildVehicleRecord, buildVehicleResult } from '../../../dev/memoryApi/cannedResults';
-import { openDeadlines, setUpFixedDate } from '../../../test/deadlineScreens';
-import { openTab, pressButton, restartApp } from '../../../test/renderApp';
+import { openTab, pressButton } from '../../../test/actions/controls';
+import { openDeadlines } from '../../../test/actions/deadlines';
+import { advanceTime, setUpFixedDate } from '../../../test/fakeTimers';
+import { restartApp } from '../../../test/renderApp';
 import type { Deadline } from '../../domain/deadlines/deadline';
 import { writeCheckResult } from '../../services/database/checkResults';
 import { listDeadlines } from '../../services/database/deadlines';
@@ -31,7 +33,7 @@ test('a deadline becomes overdue when midnight passes while the app is open', as
   await openDeadlines([{ dueDate: '2027-01-09' }]);
   expect(screen.getByText('Due today')).toBeOnTheScreen();
   jest.setSystemTime(new Date(2027, 0, 10));
-  await act(() => jest.advanceTimersByTimeAsync(60_000));
+  await advanceTime(60_000);
   expect(screen.getByText('1 day late')).toBeOnTheScreen();
 });
 

@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 
+import { enterText, openTab, pressButton, selectOption } from '../../../test/actions/controls';
+import { readProfile } from '../../../test/actions/settings';
 import type { AppSeed } from '../../../test/appSeed';
-import { openTab, pressButton, renderApp, restartApp } from '../../../test/renderApp';
-import { enterText, readProfile, selectOption } from '../../../test/settingsActions';
+import { renderApp, restartApp } from '../../../test/renderApp';
 
-jest.mock('expo-linking', () => ({ openURL: jest.fn(() => Promise.resolve(true)) }));
+jest.mock('expo-linking', () => ({ openURL: jest.fn().mockResolvedValue(true) }));
 
 const PLATE_LABEL = 'Plate or medallion number';
 const plate = { plateNumber: 'T111111C', plateState: 'NY' };
@@ -73,7 +74,10 @@ test('a mode that stops checking a saved plate says so', async () => {
 
 test('a switch has its label in the prop that the native view reads', async () => {
   await renderSettings();
-  expect(await screen.findByRole('switch')).toHaveProp('accessibilityLabel', 'Notifications');
+  expect(await screen.findByLabelText('Notifications')).toHaveProp(
+    'accessibilityLabel',
+    'Notifications',
+  );
 });
 
 test('a data source opens its official page', async () => {

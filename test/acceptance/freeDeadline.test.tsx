@@ -1,15 +1,16 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { lightColors } from '../../src/constants/theme';
-import { chooseDueDate, openDeadlines, setSwitch, setUpFixedDate } from '../deadlineScreens';
-import { pressButton } from '../renderApp';
+import { pressButton, selectOption, setSwitch } from '../actions/controls';
+import { chooseDueDate, openDeadlines } from '../actions/deadlines';
+import { setUpFixedDate } from '../fakeTimers';
 
 setUpFixedDate();
 
 test("a free user's inspection that is due in 10 days shows an amber chip", async () => {
   await openDeadlines();
   await pressButton('Add deadline');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Inspection' }));
+  await selectOption('Inspection');
   await chooseDueDate('2027-01-19');
   await pressButton('Save');
   expect(await screen.findByText('In 10 days')).toHaveStyle({ color: lightColors.warning });

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 
-import type { UserMode } from '../src/domain/profile';
-import { fieldsByMode, type IdentifierInputs } from '../src/domain/settings/identifiers';
-import type { AppPage } from './AppPage';
+import type { UserMode } from '../../src/domain/profile';
+import { fieldsByMode, type IdentifierInputs } from '../../src/domain/settings/identifiers';
+import type { AppPage } from '../AppPage';
 
 /** Goes from the disclaimer to the home tab. Fields that `inputs` omits are skipped. */
 export async function completeOnboarding(
@@ -13,7 +13,7 @@ export async function completeOnboarding(
   const { page } = app;
   await app.pressButton(t('onboarding.disclaimer.accept'));
   await page.getByRole('radio', { name: t(`profile.modes.${mode}.title`) }).click();
-  await page.getByRole('button', { name: t('common.continue'), exact: true }).click();
+  await app.pressExactButton(t('common.continue'));
   for (const field of fieldsByMode[mode]) {
     const text = inputs[field];
     if (text) await page.getByLabel(t(`profile.fields.${field}.label`)).fill(text);

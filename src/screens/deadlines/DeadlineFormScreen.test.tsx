@@ -1,23 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { createTestServices } from '../../../test/createTestServices';
+import { enterText, pressButton, selectOption, setSwitch } from '../../../test/actions/controls';
 import {
   chooseDueDate,
   openDeadlines,
   proWithNotifications,
-  setSwitch,
-  setUpFixedDate,
-} from '../../../test/deadlineScreens';
+} from '../../../test/actions/deadlines';
+import { createTestServices } from '../../../test/createTestServices';
 import { buildDeadline } from '../../../test/factories/deadlines';
-import { launchApp, pressButton } from '../../../test/renderApp';
+import { setUpFixedDate } from '../../../test/fakeTimers';
+import { launchApp } from '../../../test/renderApp';
 import { setTimeZone } from '../../../test/timeZone';
 import { listDeadlines, saveDeadline } from '../../services/database/deadlines';
 
 setUpFixedDate();
-
-async function enterText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 async function saveAndClose() {
   await pressButton('Save');
@@ -81,7 +77,7 @@ describe('typed text', () => {
     await openDeadlines();
     await pressButton('Add deadline');
     await enterText('Title', 'Camry');
-    fireEvent.press(screen.getByRole('radio', { name: 'Insurance' }));
+    await selectOption('Insurance');
     await screen.findByText(/Use the end date on your policy/);
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Camry');
   });

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { getWrongIndex } from '../dev/sampleExamProgress';
-import { getQuestionByText } from '../test/factories/exam';
+import { getWrongIndex } from '../../dev/sampleExamProgress';
+import { getQuestionByText } from '../../test/factories/exam';
 
 export async function getDisplayedQuestion(page: Page) {
   return getQuestionByText(

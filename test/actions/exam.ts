@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { getWrongIndex } from '../dev/sampleExamProgress';
-import type { AppSeed } from './appSeed';
-import { getQuestionByText } from './factories/exam';
-import { pressButton } from './renderApp';
+import { getWrongIndex } from '../../dev/sampleExamProgress';
+import type { AppSeed } from '../appSeed';
+import { getQuestionByText } from '../factories/exam';
+import { pressButton } from './controls';
 
 export const freeCandidate: AppSeed = { profile: { mode: 'candidate' } };
 export const unlockedCandidate: AppSeed = { ...freeCandidate, purchases: ['examUnlock'] };

@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { launchApp, pressButton } from '../renderApp';
-import { launchSubscriberApp, openInbox } from '../subscriberApp';
+import { launchSubscriberApp, openInbox } from '../actions/alerts';
+import { pressButton } from '../actions/controls';
+import { setUpFakeTimers } from '../fakeTimers';
+import { launchApp } from '../renderApp';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+setUpFakeTimers();
 
 /** The source adds a summons and the daily job runs, while the app is closed. */
 async function runDailyJobWithNewSummons() {

@@ -1,9 +1,10 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { openTab, pressButton } from '../../../test/actions/controls';
+import { confirmDeletion, deleteAllData, skipOnboarding } from '../../../test/actions/settings';
 import { createTestServices, type TestServices } from '../../../test/createTestServices';
 import { buildDeadline, seedEnabledNotifications } from '../../../test/factories/deadlines';
-import { launchApp, openTab, pressButton, restartApp } from '../../../test/renderApp';
-import { confirmDeletion, deleteAllData, skipOnboarding } from '../../../test/settingsActions';
+import { launchApp, restartApp } from '../../../test/renderApp';
 import { addCalendarDays, toCalendarDate } from '../../domain/calendarDate';
 import { storedCredential } from '../../services/api/apiClient';
 import { saveDeadline } from '../../services/database/deadlines';
@@ -51,16 +52,16 @@ function waitForServerDeletion({ memoryApi }: TestServices, deviceId: string) {
   );
 }
 
-/** Holds each check until `releaseChecks`, even when its request is aborted. */
-function holdChecks({ memoryApi }: TestServices) {
+/** Blocks each check until `releaseChecks`, even when its request is aborted. */
+function blockChecks({ memoryApi }: TestServices) {
   const fetch = memoryApi.fetch.bind(memoryApi);
-  const heldChecks: (() => void)[] = [];
+  const blockedChecks: (() => void)[] = [];
   jest.spyOn(memoryApi, 'fetch').mockImplementation(async (request, signal) => {
     if (request.url.endsWith('/checks'))
-      await new Promise<void>((resolve) => heldChecks.push(resolve));
+      await new Promise<void>((resolve) => blockedChecks.push(resolve));
     return fetch(request, signal);
   });
-  return { heldChecks, releaseChecks: () => heldChecks.forEach((resolve) => resolve()) };
+  return { blockedChecks, releaseChecks: () => blockedChecks.forEach((resolve) => resolve()) };
 }
 
 test('an offline deletion empties the device', async () => {
@@ -94,18 +95,21 @@ test.each([
   ['the credential', (services: TestServices) => jest.spyOn(services.secureStorage, 'removeItem')],
   ['the database', (services: TestServices) => jest.spyOn(services.database, 'deleteAllRows')],
   ['its last step', (services: TestServices) => jest.spyOn(services.storage, 'removeItem')],
-])('a deletion that stopped at %s completes at the next launch', async (_name, spyOnStep) => {
-  const { services, deviceId } = await renderSubscriber();
-  spyOnStep(services).mockRejectedValueOnce(new Error('Interrupted.'));
-  await confirmDeletion();
-  await screen.findByText('Some data is not deleted yet');
-  await restartApp(services);
-  await screen.findByText('Before you start');
-  expect(await readDeviceData(services)).toEqual(emptyDevice);
-  await waitFor(() => expect(services.memoryApi.monitoring.targets.has(deviceId)).toBe(false));
-});
+])(
+  'a deletion that stopped at %s completes at the next launch',
+  async (_description, spyOnStep) => {
+    const { services, deviceId } = await renderSubscriber();
+    spyOnStep(services).mockRejectedValueOnce(new Error('Interrupted.'));
+    await confirmDeletion();
+    await screen.findByText('Some data is not deleted yet');
+    await restartApp(services);
+    await screen.findByText('Before you start');
+    expect(await readDeviceData(services)).toEqual(emptyDevice);
+    await waitFor(() => expect(services.memoryApi.monitoring.targets.has(deviceId)).toBe(false));
+  },
+);
 
-test('a failed deletion says so, and completes on retry', async () => {
+test('a failed deletion completes on retry', async () => {
   const { services } = await renderSubscriber();
   jest.spyOn(services.storage, 'multiRemove').mockRejectedValueOnce(new Error('Disk full.'));
   await confirmDeletion();
@@ -118,24 +122,29 @@ test('a failed deletion says so, and completes on retry', async () => {
 test.each([
   ['a result', false],
   ['401', true],
-])('a slow check that gets %s after a deletion stores nothing', async (_name, isRejected) => {
-  const services = createTestServices({ profile });
-  const { deviceId } = await services.api.getCredential();
-  const { heldChecks, releaseChecks } = holdChecks(services);
-  const sendRequest = jest.spyOn(services.api, 'sendRequest');
-  await launchApp(services);
-  await pressButton('Check all');
-  await waitFor(() => expect(heldChecks).toHaveLength(1));
-  await deleteAllData();
-  await waitForServerDeletion(services, deviceId);
+])(
+  'a slow check that gets %s after a deletion stores nothing',
+  async (_description, isRejected) => {
+    const services = createTestServices({ profile });
+    const { deviceId } = await services.api.getCredential();
+    const { blockedChecks, releaseChecks } = blockChecks(services);
+    const sendRequest = jest.spyOn(services.api, 'sendRequest');
+    await launchApp(services);
+    await pressButton('Check all');
+    await waitFor(() => expect(blockedChecks).toHaveLength(1));
+    await deleteAllData();
+    await waitForServerDeletion(services, deviceId);
 
-  if (isRejected) services.memoryApi.rejectedDeviceIds.add(deviceId);
-  releaseChecks();
-  await act(() => Promise.allSettled(sendRequest.mock.results.map(({ value }): unknown => value)));
+    if (isRejected) services.memoryApi.rejectedDeviceIds.add(deviceId);
+    releaseChecks();
+    await act(() =>
+      Promise.allSettled(sendRequest.mock.results.map(({ value }): unknown => value)),
+    );
 
-  expect(await readDeviceData(services)).toEqual(emptyDevice);
-  expect(services.memoryApi.getRequests('POST /devices')).toHaveLength(1);
-});
+    expect(await readDeviceData(services)).toEqual(emptyDevice);
+    expect(services.memoryApi.getRequests('POST /devices')).toHaveLength(1);
+  },
+);
 
 test('the next profile is monitored under a new device id', async () => {
   const { services, deviceId } = await renderSubscriber();

@@ -1,14 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { createTestServices } from '../../../test/createTestServices';
-import { launchApp, pressButton, renderApp } from '../../../test/renderApp';
-import {
-  enterText,
-  openProfileSetup,
-  readProfile,
-  selectOption,
-  skipOnboarding,
-} from '../../../test/settingsActions';
+import { enterText, pressButton, selectOption } from '../../test/actions/controls';
+import { openProfileSetup, readProfile, skipOnboarding } from '../../test/actions/settings';
+import { createTestServices } from '../../test/createTestServices';
+import { launchApp, renderApp } from '../../test/renderApp';
 
 const LICENSE_LABEL = 'TLC license number';
 const LICENSE_ERROR = 'Enter the 5 to 8 digits on your TLC license.';

@@ -4,8 +4,8 @@ import {
   expectScheduledReminders,
   openDeadlines,
   proWithNotifications,
-  setUpFixedDate,
-} from '../deadlineScreens';
+} from '../actions/deadlines';
+import { setUpFixedDate } from '../fakeTimers';
 
 setUpFixedDate();
 

@@ -1,20 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
-import type { AppSeed } from './appSeed';
-import { createTestServices, type TestServices } from './createTestServices';
-import { seedEnabledNotifications } from './factories/deadlines';
-import { launchApp, pressButton } from './renderApp';
+import type { AppSeed } from '../appSeed';
+import { createTestServices, type TestServices } from '../createTestServices';
+import { seedEnabledNotifications } from '../factories/deadlines';
+import { driverProfile } from '../factories/profile';
+import { launchApp } from '../renderApp';
+import { pressButton } from './controls';
 
 /** A driver with Pro and notifications, whose identifiers are those of the canned results. */
 export function createSubscriberServices({ profile, ...seed }: AppSeed = {}) {
   return createTestServices({
-    profile: {
-      mode: 'driver',
-      tlcLicenseNumber: '5800001',
-      plateNumber: 'T123456C',
-      plateState: 'NY',
-      ...profile,
-    },
+    profile: { ...driverProfile, ...profile },
     purchases: ['monitorPro'],
     storage: seedEnabledNotifications(),
     ...seed,

@@ -1,14 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { openTab, pressButton, selectOption, setSwitch } from '../../../test/actions/controls';
 import {
   expectScheduledReminders,
   openDeadlines,
   proWithNotifications,
-  setSwitch,
-  setUpFixedDate,
-} from '../../../test/deadlineScreens';
+} from '../../../test/actions/deadlines';
 import { seedEnabledNotifications } from '../../../test/factories/deadlines';
-import { openTab, pressButton, setAppState } from '../../../test/renderApp';
+import { setUpFixedDate } from '../../../test/fakeTimers';
+import { setAppState } from '../../../test/renderApp';
 
 setUpFixedDate();
 
@@ -74,7 +74,7 @@ describe('reminder preferences', () => {
     await pressButton(/Reminder preferences/);
     await setSwitch('Use quiet hours', true);
     await pressButton(/End time/);
-    fireEvent.press(screen.getByRole('radio', { name: '4 PM' }));
+    await selectOption('4 PM');
     await expectScheduledReminders(services, [
       { triggerAt: new Date(2027, 5, 8, 16).toISOString() },
     ]);

@@ -1,7 +1,8 @@
 /* eslint-disable @typescript-eslint/require-await -- sql.js is synchronous and the interface is not. */
 import initSqlJs from 'sql.js';
 
-import type { SqliteConnection, SqlValue } from '../src/services/database/database';
+import { Database, type SqliteConnection, type SqlValue } from '../src/services/database/database';
+import { migrations } from '../src/services/database/migrations';
 
 /** Opens an in-memory SQLite database behind the interface of expo-sqlite. */
 export async function openTestConnection(): Promise<SqliteConnection> {
@@ -29,4 +30,8 @@ export async function openTestConnection(): Promise<SqliteConnection> {
       }
     },
   };
+}
+
+export function createTestDatabase() {
+  return new Database(openTestConnection, migrations);
 }

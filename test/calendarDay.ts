@@ -1,0 +1,3 @@
+export function getCalendarDayTestId(date: Date) {
+  return `react-native-paper-dates-day-${date.getFullYear()}-${date.getMonth()}-${date.getDate()}`;
+}
