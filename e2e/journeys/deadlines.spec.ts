@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { addMonths, format, setDate, subDays } from 'date-fns';
 
 import { parseCalendarDate, toNewYorkDate } from '../../src/domain/calendarDate';
-import { AppPage } from '../AppPage';
+import type { AppPage } from '../AppPage';
 import { expect, test } from '../fixtures';
 
 const today = parseCalendarDate(toNewYorkDate(new Date()));

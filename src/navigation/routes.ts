@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native-stack';
 
 import type { PaidFeature } from '../domain/billing/entitlements';
-import type { ReportSubject, SupportReport } from '../domain/support/supportReport';
+import type { ReportSubject } from '../domain/support/supportReport';
 import type { DeadlineParamList } from './deadlineRoutes';
 import type { ExamParamList } from './examRoutes';
 import type { MonitorParamList } from './monitorRoutes';
