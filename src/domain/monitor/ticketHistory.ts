@@ -1,38 +1,52 @@
-import { differenceInDays } from 'date-fns/differenceInDays';
+import { subDays } from 'date-fns/subDays';
 import orderBy from 'lodash/orderBy';
 
 import type { Ticket, TicketsResult } from './checks';
 
 const NEW_TICKET_DAY_COUNT = 7;
 
-export interface SavedTicket extends Ticket {
-  firstSeenAt: string;
-  lastSeenAt: string;
-  /** True when the first check of the plate already listed the ticket. */
-  isBaseline: boolean;
+/** The saved data about a plate's tickets that its latest result does not hold. */
+export interface TicketHistory {
+  /** The time of the first check of the plate. */
+  baselineAt: string;
+  /** Omits the tickets that were first seen at `baselineAt`. */
+  firstSeenAtBySummons: Map<string, string>;
+  /** The tickets that were last seen in another check. */
+  previousTickets: (Ticket & { lastSeenAt: string })[];
 }
 
-export interface TrackedTicket extends SavedTicket {
+export interface TrackedTicket extends Ticket {
+  firstSeenAt: string;
+  lastSeenAt: string;
   isListed: boolean;
   isNew: boolean;
 }
 
-/** Returns the tickets of `result` and the saved ones that it no longer lists, newest first. */
+/** Returns the tickets of the result and the saved ones that it no longer lists, newest first. */
 export function mergeTicketHistory(
   { tickets, checkedAt }: TicketsResult,
-  savedTickets: readonly SavedTicket[],
+  { baselineAt, firstSeenAtBySummons, previousTickets }: TicketHistory,
 ): TrackedTicket[] {
-  const savedByNumber = new Map(savedTickets.map((ticket) => [ticket.summonsNumber, ticket]));
-  const listedNumbers = new Set(tickets.map((ticket) => ticket.summonsNumber));
+  const getFirstSeenAt = ({ summonsNumber }: Ticket): string =>
+    firstSeenAtBySummons.get(summonsNumber) ?? baselineAt;
+  const newTicketThresholdMs = Math.max(
+    Date.parse(baselineAt),
+    subDays(checkedAt, NEW_TICKET_DAY_COUNT).getTime(),
+  );
   const listedTickets = tickets.map((ticket) => {
-    const { firstSeenAt = checkedAt, isBaseline = true } =
-      savedByNumber.get(ticket.summonsNumber) ?? {};
-    const isNew = !isBaseline && differenceInDays(checkedAt, firstSeenAt) < NEW_TICKET_DAY_COUNT;
-    return { ...ticket, firstSeenAt, lastSeenAt: checkedAt, isBaseline, isListed: true, isNew };
+    const firstSeenAt = getFirstSeenAt(ticket);
+    const isNew = Date.parse(firstSeenAt) > newTicketThresholdMs;
+    return { firstSeenAt, lastSeenAt: checkedAt, isListed: true, isNew, ...ticket };
   });
-  const unlistedTickets = savedTickets
+  const listedNumbers = new Set(tickets.map((ticket) => ticket.summonsNumber));
+  const unlistedTickets = previousTickets
     .filter((ticket) => !listedNumbers.has(ticket.summonsNumber))
-    .map((ticket) => ({ ...ticket, isListed: false, isNew: false }));
+    .map((ticket) => ({
+      firstSeenAt: getFirstSeenAt(ticket),
+      isListed: false,
+      isNew: false,
+      ...ticket,
+    }));
   return orderBy(
     [...listedTickets, ...unlistedTickets],
     ({ issueDate }) => issueDate ?? '',

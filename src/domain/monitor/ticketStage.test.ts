@@ -1,6 +1,5 @@
-import { buildTicket, buildTicketsResult } from '../../../dev/memoryApi/cannedResults';
+import { buildTicket } from '../../../dev/memoryApi/cannedResults';
 import type { Ticket } from './checks';
-import { mergeTicketHistory } from './ticketHistory';
 import { findUrgentStep, getTicketStage } from './ticketStage';
 
 const TODAY = '2027-03-01';
@@ -16,8 +15,7 @@ test.each<[Partial<Ticket>, string]>([
   [{ nextStep: null, disputeStatus: 'pending', isInJudgment: true }, 'inJudgment'],
   [{ nextStep: null, disputeStatus: 'pending', status: 'paid' }, 'paid'],
 ])('a ticket with %j is at the stage %s', (overrides, expected) => {
-  const tickets = mergeTicketHistory(buildTicketsResult({ tickets: [buildTicket(overrides)] }), []);
-  expect(tickets.map(getTicketStage)).toEqual([expected]);
+  expect(getTicketStage({ ...buildTicket(overrides), isListed: true })).toBe(expected);
 });
 
 test('the urgent step is the earliest one', () => {

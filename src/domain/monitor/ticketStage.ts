@@ -13,7 +13,7 @@ export type TicketStage =
   Ticket['status'] | NextStep['kind'] | 'unlisted' | 'inJudgment' | 'hearingPending';
 
 /** `open` remains only for a ticket without an estimate. */
-export function getTicketStage(ticket: TrackedTicket): TicketStage {
+export function getTicketStage(ticket: Ticket & Pick<TrackedTicket, 'isListed'>): TicketStage {
   if (!ticket.isListed) return 'unlisted';
   if (ticket.status !== 'open') return ticket.status;
   if (ticket.isInJudgment) return 'inJudgment';

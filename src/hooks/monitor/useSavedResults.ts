@@ -4,14 +4,10 @@ import { useCallback } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import { listQueryKeys } from '../../domain/monitor/checkRequests';
 import type { CheckResult, SavedResults, TicketsResult } from '../../domain/monitor/checks';
-import {
-  mergeTicketHistory,
-  type SavedTicket,
-  type TrackedTicket,
-} from '../../domain/monitor/ticketHistory';
+import { mergeTicketHistory, type TrackedTicket } from '../../domain/monitor/ticketHistory';
 import {
   readCheckResults,
-  readTickets,
+  readTicketHistory,
   writeCheckResult,
 } from '../../services/database/checkResults';
 import { useProfile } from '../useProfile';
@@ -23,18 +19,21 @@ export function useSavedResults(): UseQueryResult<SavedResults> {
   const { database } = useServices();
   const queryKeys = listQueryKeys(useProfile());
   return useQuery({
-    queryKey: [QUERY_KEY_PREFIX, 'latest', queryKeys],
+    queryKey: [QUERY_KEY_PREFIX, queryKeys],
     queryFn: () => readCheckResults(database, queryKeys),
   });
 }
 
 export function useTrackedTickets(result: TicketsResult): UseQueryResult<TrackedTicket[]> {
   const { database } = useServices();
-  const { queryKey, plate } = result;
+  const historyKey = `${result.queryKey}:${result.plate}`;
   return useQuery({
-    queryKey: [QUERY_KEY_PREFIX, 'tickets', queryKey, plate],
-    queryFn: () => readTickets(database, { queryKey, plate }),
-    select: useCallback((saved: SavedTicket[]) => mergeTicketHistory(result, saved), [result]),
+    queryKey: ['trackedTickets', historyKey, result.checkedAt],
+    queryFn: async () => mergeTicketHistory(result, await readTicketHistory(database, result)),
+    // The rows stay on screen during a refresh, but never appear under another plate.
+    placeholderData: (previousTickets, previousQuery) =>
+      previousQuery?.queryKey.includes(historyKey) ? previousTickets : undefined,
+    gcTime: 0,
   });
 }
 

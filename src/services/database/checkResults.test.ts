@@ -6,7 +6,7 @@ import {
 import { createTestDatabase } from '../../../test/testDatabase';
 import type { TicketsResult } from '../../domain/monitor/checks';
 import { mergeTicketHistory } from '../../domain/monitor/ticketHistory';
-import { readCheckResults, readTickets, writeCheckResult } from './checkResults';
+import { readCheckResults, readTicketHistory, writeCheckResult } from './checkResults';
 import type { Database } from './database';
 
 const DAY_1 = '2027-03-01T10:30:00Z';
@@ -27,7 +27,7 @@ async function saveTickets(
   const tickets = summonsNumbers.map((summonsNumber) => buildTicket({ summonsNumber }));
   const result = buildTicketsResult({ checkedAt, tickets, ...overrides });
   await writeCheckResult(database, result);
-  return mergeTicketHistory(result, await readTickets(database, result));
+  return mergeTicketHistory(result, await readTicketHistory(database, result));
 }
 
 test('only the results of the given query keys are read', async () => {
@@ -49,7 +49,7 @@ test('an older result never replaces a newer one', async () => {
 test('an older result adds no ticket', async () => {
   await saveTickets(DAY_2, []);
   await saveTickets(DAY_1, ['1']);
-  expect(await readTickets(database, buildTicketsResult())).toEqual([]);
+  expect(await saveTickets(DAY_9, [])).toEqual([]);
 });
 
 test('a ticket keeps the time at which it was first seen', async () => {
@@ -88,4 +88,21 @@ test("a medallion that moves to another car leaves the old plate's tickets behin
   expect(await saveTickets(DAY_2, [], { queryKey: 'tickets:7A21:NY', plate: 'Y100002C' })).toEqual(
     [],
   );
+});
+
+test("the tickets of a medallion's next plate are not new", async () => {
+  await saveTickets(DAY_1, [], { queryKey: 'tickets:7A21:NY', plate: 'Y100001C' });
+  expect(
+    await saveTickets(DAY_2, ['1'], { queryKey: 'tickets:7A21:NY', plate: 'Y100002C' }),
+  ).toMatchObject([{ isNew: false }]);
+});
+
+test('a result that could not be saved is merged with the saved tickets', async () => {
+  await saveTickets(DAY_1, ['1', '2']);
+  const tickets = [buildTicket({ summonsNumber: '1' })];
+  const result = buildTicketsResult({ checkedAt: DAY_2, tickets });
+  expect(mergeTicketHistory(result, await readTicketHistory(database, result))).toMatchObject([
+    { summonsNumber: '1', isListed: true },
+    { summonsNumber: '2', isListed: false },
+  ]);
 });

@@ -1,7 +1,7 @@
 import keyBy from 'lodash/keyBy';
 
 import type { CheckResult, SavedResults, Ticket, TicketsResult } from '../../domain/monitor/checks';
-import type { SavedTicket } from '../../domain/monitor/ticketHistory';
+import type { TicketHistory } from '../../domain/monitor/ticketHistory';
 import type { SqlExecutor } from './database';
 
 export async function readCheckResults(
@@ -22,12 +22,18 @@ export async function writeCheckResult(
   transaction: SqlExecutor,
   result: CheckResult,
 ): Promise<void> {
+  const { queryKey, checkedAt } = result;
+  // A medallion keeps its query key when it moves to another plate, whose history starts anew.
+  const ticketPlate = result.kind === 'tickets' ? result.plate : null;
   const { changes } = await transaction.runAsync(
-    `INSERT INTO check_results (query_key, checked_at_ms, first_checked_at, raw_json)
-     VALUES (?, ?, ?, ?)
-     ON CONFLICT DO UPDATE SET checked_at_ms = excluded.checked_at_ms, raw_json = excluded.raw_json
+    `INSERT INTO check_results (query_key, ticket_plate, checked_at_ms, first_checked_at, raw_json)
+     VALUES (?, ?, ?, ?, ?)
+     ON CONFLICT DO UPDATE SET ticket_plate = excluded.ticket_plate,
+       checked_at_ms = excluded.checked_at_ms, raw_json = excluded.raw_json,
+       first_checked_at =
+         iif(ticket_plate IS excluded.ticket_plate, first_checked_at, excluded.first_checked_at)
      WHERE excluded.checked_at_ms > checked_at_ms`,
-    [result.queryKey, Date.parse(result.checkedAt), result.checkedAt, JSON.stringify(result)],
+    [queryKey, ticketPlate, Date.parse(checkedAt), checkedAt, JSON.stringify(result)],
   );
   if (changes > 0 && result.kind === 'tickets') await writeTickets(transaction, result);
 }
@@ -43,27 +49,33 @@ async function writeTickets(transaction: SqlExecutor, result: TicketsResult): Pr
   );
 }
 
-/** A medallion keeps its query key when it moves to another car, so `plate` is matched too. */
-export async function readTickets(
+/** Skips the rows that the result already describes, which in a long history is nearly all. */
+export async function readTicketHistory(
   database: SqlExecutor,
-  { queryKey, plate }: Pick<TicketsResult, 'queryKey' | 'plate'>,
-): Promise<SavedTicket[]> {
-  const rows = await database.getAllAsync<{
-    rawJson: string;
-    firstSeenAt: string;
-    lastSeenAt: string;
-    firstCheckedAt: string;
-  }>(
-    `SELECT tickets.raw_json AS rawJson, first_seen_at AS firstSeenAt, last_seen_at AS lastSeenAt,
-       first_checked_at AS firstCheckedAt
-     FROM tickets JOIN check_results USING (query_key)
-     WHERE query_key = ? AND plate = ?`,
+  { queryKey, plate, checkedAt }: TicketsResult,
+): Promise<TicketHistory> {
+  const [resultRow] = await database.getAllAsync<{ firstCheckedAt: string }>(
+    `SELECT first_checked_at AS firstCheckedAt FROM check_results
+     WHERE query_key = ? AND ticket_plate = ?`,
     [queryKey, plate],
   );
-  return rows.map(({ rawJson, firstSeenAt, lastSeenAt, firstCheckedAt }) => ({
-    ...(JSON.parse(rawJson) as Ticket),
-    firstSeenAt,
-    lastSeenAt,
-    isBaseline: firstSeenAt === firstCheckedAt,
-  }));
+  const baselineAt = resultRow?.firstCheckedAt ?? checkedAt;
+  const addedRows = await database.getAllAsync<{ summonsNumber: string; firstSeenAt: string }>(
+    `SELECT summons_number AS summonsNumber, first_seen_at AS firstSeenAt FROM tickets
+     WHERE query_key = ? AND plate = ? AND first_seen_at != ?`,
+    [queryKey, plate, baselineAt],
+  );
+  const previousRows = await database.getAllAsync<{ rawJson: string; lastSeenAt: string }>(
+    `SELECT raw_json AS rawJson, last_seen_at AS lastSeenAt FROM tickets
+     WHERE query_key = ? AND plate = ? AND last_seen_at != ?`,
+    [queryKey, plate, checkedAt],
+  );
+  return {
+    baselineAt,
+    firstSeenAtBySummons: new Map(addedRows.map((row) => [row.summonsNumber, row.firstSeenAt])),
+    previousTickets: previousRows.map(({ rawJson, lastSeenAt }) => ({
+      lastSeenAt,
+      ...(JSON.parse(rawJson) as Ticket),
+    })),
+  };
 }

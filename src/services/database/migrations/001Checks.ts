@@ -1,6 +1,7 @@
 export const checksMigration = `
   CREATE TABLE check_results (
     query_key TEXT PRIMARY KEY,
+    ticket_plate TEXT,
     checked_at_ms INTEGER NOT NULL,
     first_checked_at TEXT NOT NULL,
     raw_json TEXT NOT NULL
