@@ -5,6 +5,7 @@ import { RETRY_INTERVAL_MS } from '../../constants/sync';
 import { useServices } from '../../context/ServicesContext';
 import { downloadAlerts } from '../../services/alertSync';
 import { useEntitlements } from '../billing/useEntitlements';
+import { expireVerification } from '../billing/useEntitlementSync';
 import { useSaveResults } from '../monitor/useSavedResults';
 import { alertQueryKeys, enqueueRefetch } from './alertQueries';
 
@@ -22,7 +23,11 @@ export function useAlertDownload(): UseQueryResult<null> {
     queryKey: alertQueryKeys.alertDownload,
     queryFn: async ({ client }) => {
       const { isTargetLost } = await downloadAlerts(services, saveResults);
-      if (isTargetLost) void enqueueRefetch(client, alertQueryKeys.targetUpload);
+      if (isTargetLost) {
+        // The cause is either a revoked subscription or a target that the server no longer holds.
+        void expireVerification(client);
+        void enqueueRefetch(client, alertQueryKeys.targetUpload);
+      }
       await Promise.all([
         client.invalidateQueries({ queryKey: alertQueryKeys.savedAlerts }),
         client.invalidateQueries({ queryKey: alertQueryKeys.monitoringState }),

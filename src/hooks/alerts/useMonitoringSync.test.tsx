@@ -10,6 +10,7 @@ import {
   selectOption,
   submitForm,
 } from '../../../test/actions/controls';
+import { mockErrorResponse } from '../../../test/actions/monitor';
 import type { TestServices } from '../../../test/createTestServices';
 import { seedEnabledNotifications } from '../../../test/factories/deadlines';
 import { advanceTime, setUpFakeTimers } from '../../../test/fakeTimers';
@@ -120,6 +121,16 @@ describe('target', () => {
     returnToForeground();
     await waitFor(() => expect(memoryApi.monitoring.targets.size).toBe(2));
   });
+});
+
+test('Pro ends as soon as the server has revoked it', async () => {
+  const services = await launchSubscriberApp();
+  await waitForPushToken(services);
+  services.memoryApi.entitlements.acceptsEvidence = false;
+  mockErrorResponse(services.memoryApi, '/checks/latest', 403, 'proRequired');
+  returnToForeground();
+  expect(await screen.findByText('With Rooflight Pro')).toBeOnTheScreen();
+  expect(screen.queryByText('Daily checks not started')).toBeNull();
 });
 
 describe('push token', () => {

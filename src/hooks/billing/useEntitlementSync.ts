@@ -108,3 +108,13 @@ export function useGrantFeatures(): (features: PaidFeature[]) => Promise<void> {
     await Promise.all([saveGrant(features).catch(() => null), restartSync(queryClient)]);
   };
 }
+
+/** Has the server verify the evidence again, however recent its last answer is. */
+export function expireVerification(queryClient: QueryClient): Promise<void> {
+  queryClient.setQueryData<SyncResult>(syncQueryKey, (result) =>
+    result?.verification
+      ? { ...result, verification: { ...result.verification, receivedAt: new Date(0) } }
+      : undefined,
+  );
+  return queryClient.invalidateQueries({ queryKey: syncQueryKey }, { cancelRefetch: false });
+}
