@@ -168,6 +168,25 @@ test('records that are not found', async ({ capture, monitor }) => {
   await monitor.captureResult('tickets', 'tickets-unconfirmed-plate');
 });
 
+test('plate without a license number', async ({ app, capture, monitor, page, t }) => {
+  await app.launch({ profile: { ...sampleProfiles.allClear.values, tlcLicenseNumber: null } });
+  await monitor.checkAll();
+  await expect(app.getText(t('monitor.overview.partlyChecked.title'))).toBeVisible();
+  await capture('monitor-missing-license');
+
+  await app.runDevAction('End the cooldowns');
+  await page.route('**/checks', async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      status: 422,
+      json: { code: 'tooManyTickets', message: '' },
+    }),
+  );
+  await app.pressButton(t('monitor.checkNowLabel', { kind: t('monitor.kinds.tickets') }));
+  await app.getText(t('monitor.openCityPay')).scrollIntoViewIfNeeded();
+  await capture('monitor-too-many-tickets');
+});
+
 test('application in progress', async ({ capture, monitor }) => {
   await monitor.checkSample('applicationIncomplete');
   await capture('monitor-candidate');

@@ -7,6 +7,11 @@ export const checkKindsByMode: Record<UserMode, readonly CheckKind[]> = {
   both: ['driver', 'vehicle', 'tickets', 'application'],
 };
 
+/** The rule matches server/src/rooflight/checks/identifiers.py. */
+export function isMedallionNumber(plate: string, state: string): boolean {
+  return state === 'NY' && /^\d[A-Z]\d{2}$/.test(plate);
+}
+
 /** Returns null when `identifiers` lacks what a check of `kind` needs. */
 function buildCheckRequest(kind: CheckKind, identifiers: Identifiers): CheckRequest | null {
   const {

@@ -42,10 +42,19 @@ test('identifiers without results are unchecked', () => {
 
 test('a card without its identifier keeps the overview from being clear', () => {
   const checks = listChecks({ driver: clearResults.driver }, { tlcLicenseNumber: '5800001' });
-  expect(buildOverview(checks)).toEqual({
+  expect(buildOverview(checks)).toEqual({ state: 'missingIdentifier', kind: 'vehicle' });
+});
+
+test('a card without a result keeps the overview from being clear', () => {
+  expect(buildOverview(listChecks({ driver: clearResults.driver }))).toEqual({
     state: 'partlyChecked',
     uncheckedKinds: ['vehicle', 'tickets'],
   });
+});
+
+test('a first check in progress is not reported as unchecked', () => {
+  const [driver, vehicle] = listChecks({ driver: clearResults.driver });
+  expect(buildOverview([driver, { ...vehicle, isChecking: true }])).toEqual({ state: 'checking' });
 });
 
 test.each([

@@ -56,6 +56,7 @@ export const alerts = {
     updating: 'Updating…',
     notStarted: 'Daily checks not started',
     connecting: 'Connecting…',
+    retrying: 'Could not connect. Retrying…',
     offline: 'Waiting for internet',
     overdue: 'No complete daily check since {{date}}',
     unconfirmed: 'Daily checks not confirmed since {{date}}',

@@ -25,12 +25,17 @@ export const monitor = {
     notSaved: 'This result could not be saved. Check that your phone has free space.',
   },
   missing: {
-    driver: { title: 'Add your license number to check', action: 'Add license number' },
-    vehicle: { title: 'Add your plate to check', action: 'Add plate' },
-    tickets: { title: 'Add your plate to check', action: 'Add plate' },
+    driver: {
+      title: 'Add your license number to check',
+      action: 'Add license number',
+      identifier: 'TLC license number',
+    },
+    vehicle: { title: 'Add your plate to check', action: 'Add plate', identifier: 'plate' },
+    tickets: { title: 'Add your plate to check', action: 'Add plate', identifier: 'plate' },
     application: {
       title: 'Add your application number to check',
       action: 'Add application number',
+      identifier: 'application number',
     },
   },
   purposes: {
@@ -71,6 +76,8 @@ export const monitor = {
       message: 'Some records could not be read. That does not mean there is a problem with yours.',
     },
     partlyChecked: { title: 'Partly checked', message: 'Not checked yet: {{kinds}}.' },
+    checking: 'Reading the latest public records. It takes a few seconds.',
+    missingIdentifier: 'No issue found so far. Add your {{identifier}} to check the rest.',
     unconfirmed: 'Not confirmed',
     stale: 'Time to check again',
     clear: 'Your license and vehicle are on TLC’s active lists, and no open tickets were found.',
@@ -150,7 +157,7 @@ export const monitor = {
   limits: {
     license: 'TLC summonses and points, your DMV driver license, insurance and tolls.',
     tickets:
-      'TLC summonses and points, your DMV driver license, insurance and tolls.\n\nThe city adds new tickets about once a week, so a recent one may be missing. A rented car also shows other drivers’ tickets.',
+      'TLC summonses and points, your DMV driver license, insurance and tolls.\n\nThe city adds new tickets about once a week, so a recent one may be missing. A rented or shared car also shows other drivers’ tickets.',
     application:
       'TLC’s messages to you, the reason for a decision, and documents that TLC has not processed yet.',
   },
@@ -170,6 +177,8 @@ export const monitor = {
     judgment: 'How to pay a judgment',
     cityPhone: 'Call 311',
   },
+  openCityPay: 'Open CityPay',
+  editPlate: 'Change vehicle: {{plate}}',
   editNumbers: 'Review your numbers',
   copyDetails: 'Copy details',
   copied: 'Details copied',

@@ -7,6 +7,7 @@ export const tickets = {
   totalAtLeast: 'Total due, at least',
   openCount_one: '{{count}} open ticket',
   openCount_other: '{{count}} open tickets',
+  unknownCount: '{{total}} with no amount',
   amountDue: '{{amount}} due',
   amountDueAtLeast: 'at least {{amount}} due',
   inJudgment: '{{amount}} in judgment',

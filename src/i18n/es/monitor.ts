@@ -27,12 +27,25 @@ export const monitor: Translation<typeof english> = {
     notSaved: 'No se pudo guardar este resultado. Revise que su teléfono tenga espacio.',
   },
   missing: {
-    driver: { title: 'Agregue su número de licencia para consultar', action: 'Agregar licencia' },
-    vehicle: { title: 'Agregue su placa para consultar', action: 'Agregar placa' },
-    tickets: { title: 'Agregue su placa para consultar', action: 'Agregar placa' },
+    driver: {
+      title: 'Agregue su número de licencia para consultar',
+      action: 'Agregar licencia',
+      identifier: 'número de licencia de la TLC',
+    },
+    vehicle: {
+      title: 'Agregue su placa para consultar',
+      action: 'Agregar placa',
+      identifier: 'placa',
+    },
+    tickets: {
+      title: 'Agregue su placa para consultar',
+      action: 'Agregar placa',
+      identifier: 'placa',
+    },
     application: {
       title: 'Agregue su número de solicitud para consultar',
       action: 'Agregar solicitud',
+      identifier: 'número de solicitud',
     },
   },
   purposes: {
@@ -74,6 +87,9 @@ export const monitor: Translation<typeof english> = {
         'No se pudieron leer algunos registros. Eso no significa que haya un problema con los suyos.',
     },
     partlyChecked: { title: 'Consulta parcial', message: 'Falta consultar: {{kinds}}.' },
+    checking: 'Leyendo los registros públicos más recientes. Toma unos segundos.',
+    missingIdentifier:
+      'Sin novedad hasta ahora. Agregue su {{identifier}} para consultar el resto.',
     unconfirmed: 'Sin confirmar',
     stale: 'Consulte de nuevo',
     clear:
@@ -155,7 +171,7 @@ export const monitor: Translation<typeof english> = {
     license:
       'Citaciones y puntos de la TLC, su licencia de conducir del DMV, el seguro y los peajes.',
     tickets:
-      'Citaciones y puntos de la TLC, su licencia de conducir del DMV, el seguro y los peajes.\n\nLa ciudad agrega multas más o menos cada semana, así que puede faltar alguna reciente. Un vehículo alquilado también muestra multas de otros conductores.',
+      'Citaciones y puntos de la TLC, su licencia de conducir del DMV, el seguro y los peajes.\n\nLa ciudad agrega multas más o menos cada semana, así que puede faltar alguna reciente. Un vehículo alquilado o compartido también muestra multas de otros conductores.',
     application:
       'Los mensajes que le envía la TLC, el motivo de una decisión y los documentos que la TLC aún no ha procesado.',
   },
@@ -176,6 +192,8 @@ export const monitor: Translation<typeof english> = {
     judgment: 'Cómo pagar un fallo',
     cityPhone: 'Llamar al 311',
   },
+  openCityPay: 'Abrir CityPay',
+  editPlate: 'Cambiar de vehículo: {{plate}}',
   editNumbers: 'Revisar sus números',
   copyDetails: 'Copiar detalles',
   copied: 'Detalles copiados',

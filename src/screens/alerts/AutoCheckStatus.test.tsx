@@ -43,6 +43,13 @@ test('a subscriber whose target never reached the server is not told of daily ch
   expect(await screen.findByText('Daily checks not started')).toBeOnTheScreen();
 });
 
+test('an unreachable server is not shown as a connection in progress', async () => {
+  const services = createSubscriberServices();
+  services.memoryApi.fault = 'unreachable';
+  await launchApp(services);
+  expect(await screen.findByText('Could not connect. Retrying…')).toBeOnTheScreen();
+});
+
 test('an old run is reported as unconfirmed while offline', async () => {
   const services = await createServicesWithOldRun();
   services.networkStatus.setOnline(false);

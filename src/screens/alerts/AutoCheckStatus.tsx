@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Column } from '../../components/Layout';
 import { StatusChip } from '../../components/StatusChip';
 import { Text } from '../../components/Text';
-import { spacing } from '../../constants/theme';
 import { useAlertDownload } from '../../hooks/alerts/useAlertDownload';
 import { useDailyRunStatus } from '../../hooks/alerts/useMonitoringState';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { HeroCaption } from '../monitor/HeroParts';
-
-// With less width than this beside the plate, the status takes a line of its own.
-const MIN_STATUS_WIDTH = 140;
+import { HeroCaption, HeroFooter } from '../monitor/HeroParts';
 
 function StatusCaption({ title, detail }: { title: string; detail: string }): ReactElement {
   return (
@@ -31,8 +25,10 @@ function StatusContent(): ReactElement {
   const isOnline = useIsOnline();
   const { isFetching, dataUpdatedAt, errorUpdatedAt } = useAlertDownload();
   const title = t('alerts.autoCheck.title');
+  const hasFailed = errorUpdatedAt > dataUpdatedAt;
+  const connectionState = hasFailed ? 'retrying' : 'connecting';
   // After days without a launch the saved run is old, which is no fault unless the download fails.
-  const isFirstAttempt = isFetching && errorUpdatedAt <= dataUpdatedAt;
+  const isFirstAttempt = isFetching && !hasFailed;
 
   if (!status || (status.state === 'unconfirmed' && isFirstAttempt)) {
     return <StatusCaption title={title} detail={t('alerts.autoCheck.updating')} />;
@@ -42,7 +38,7 @@ function StatusContent(): ReactElement {
       return (
         <StatusCaption
           title={t('alerts.autoCheck.notStarted')}
-          detail={t(isOnline ? 'alerts.autoCheck.connecting' : 'alerts.autoCheck.offline')}
+          detail={t(`alerts.autoCheck.${isOnline ? connectionState : 'offline'}`)}
         />
       );
     case 'active':
@@ -59,27 +55,19 @@ function StatusContent(): ReactElement {
     case 'overdue':
     case 'unconfirmed':
       return (
-        <Column style={styles.warning}>
-          <StatusChip
-            tone="warning"
-            label={t(`alerts.autoCheck.${status.state}`, { date: formatMonthDay(status.since) })}
-          />
-        </Column>
+        <StatusChip
+          tone="warning"
+          label={t(`alerts.autoCheck.${status.state}`, { date: formatMonthDay(status.since) })}
+        />
       );
   }
 }
 
 /** Tells a subscriber, inside Monitor's hero card, whether the daily checks are running. */
 export function AutoCheckStatus(): ReactElement {
-  const { fontScale } = useWindowDimensions();
   return (
-    <Column accessible style={[styles.status, { flexBasis: MIN_STATUS_WIDTH * fontScale }]}>
+    <HeroFooter>
       <StatusContent />
-    </Column>
+    </HeroFooter>
   );
 }
-
-const styles = StyleSheet.create({
-  status: { flexGrow: 1, flexShrink: 1, marginBottom: spacing.xs },
-  warning: { marginRight: spacing.xs },
-});

@@ -23,7 +23,7 @@ export function DownloadBanner({ onRetry }: { onRetry: () => void }): ReactEleme
   const isOnline = useIsOnline();
   const { isError } = useAlertDownload();
   if (!isOnline) {
-    return <Banner tone="neutral" icon="cloud-offline-outline" message={t('alerts.offline')} />;
+    return <Banner tone="info" icon="cloud-offline-outline" message={t('alerts.offline')} />;
   }
   if (!isError) return null;
   return (

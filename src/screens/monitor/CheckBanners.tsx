@@ -49,7 +49,18 @@ export function OfflineBanner({ hasResults }: { hasResults: boolean }): ReactEle
 /** A failed check says nothing about the driver, so it never takes a warning color. */
 export function FailureBanner({ failure }: { failure: CheckFailure }): ReactElement {
   const { t } = useTranslation();
-  return <Banner tone="info" message={t(`monitor.failures.${failure}`)} />;
+  const openLink = useOpenLink();
+  const cityPayAction = {
+    label: t('monitor.openCityPay'),
+    onPress: () => openLink(officialChannels.cityPay.url),
+  };
+  return (
+    <Banner
+      tone="info"
+      message={t(`monitor.failures.${failure}`)}
+      action={failure === 'tooManyTickets' ? cityPayAction : undefined}
+    />
+  );
 }
 
 /** Shows the offline state and the last failure of `check`. */

@@ -99,7 +99,7 @@ export function CheckCard({ check, request }: CheckCardProps): ReactElement {
           <Text variant="caption" color="onSurfaceVariant" style={styles.time}>
             {result
               ? t('monitor.time.checked', { time: formatRecentTime(result.checkedAt) })
-              : badge.label}
+              : t(check.isChecking ? 'monitor.checking' : 'monitor.status.unchecked')}
           </Text>
           <Button
             variant="text"

@@ -16,7 +16,7 @@ import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { ConnectionBanners, FindingBanners } from './CheckBanners';
 import { checkIcons, profileFieldByKind } from './checkKinds';
 import { DetailSections } from './DetailSections';
-import { HeroCaption, HeroDates, HeroTitle, HeroTopRow } from './HeroParts';
+import { HeroDates, HeroTitle, HeroTopRow } from './HeroParts';
 import { ResultFooter } from './ResultFooter';
 import { listResultSections } from './text/resultSections';
 import { describeRequest, getBadge, summarizeRecord } from './text/resultText';
@@ -77,13 +77,14 @@ function CheckContent({
       <ConnectionBanners check={check} />
       <HeroCard>
         <Column gap="sm">
-          <HeroTopRow plate={vehicle?.plate}>
-            <HeroCaption>
-              {vehicle
+          <HeroTopRow
+            caption={
+              vehicle
                 ? t(`monitor.vehicleClasses.${vehicle.vehicleClass}`)
-                : describeRequest(wording, request)}
-            </HeroCaption>
-          </HeroTopRow>
+                : describeRequest(wording, request)
+            }
+            plate={vehicle?.plate}
+          />
           <HeroTitle title={label} tone={tone} />
           {summary !== null && <Text color="onHero">{summary}</Text>}
         </Column>

@@ -6,16 +6,24 @@ import {
   buildTicketsResult,
   buildVehicleResult,
 } from '../../../dev/memoryApi/cannedResults';
-import { createErrorResponse } from '../../../dev/memoryApi/defineRoute';
-import { pressButton } from '../../../test/actions/controls';
-import { createServicesWithResults } from '../../../test/actions/monitor';
+import { createSubscriberServices, launchSubscriberApp } from '../../../test/actions/alerts';
+import { enterText, pressButton, submitForm } from '../../../test/actions/controls';
+import { createServicesWithResults, mockErrorResponse } from '../../../test/actions/monitor';
 import { buildEmptyTicketsResult } from '../../../test/factories/checks';
+import { seedEnabledNotifications } from '../../../test/factories/deadlines';
 import { driverProfile } from '../../../test/factories/profile';
 import { getPastTimestamp } from '../../../test/factories/timestamps';
 import { setUpFakeTimers } from '../../../test/fakeTimers';
-import { launchApp, renderApp, restartApp, setAppState } from '../../../test/renderApp';
+import {
+  launchApp,
+  renderApp,
+  restartApp,
+  returnToForeground,
+  setAppState,
+} from '../../../test/renderApp';
 
 const UNAVAILABLE_MESSAGE = 'Public source unavailable, try later';
+const BLOCKED_TITLE = 'Your phone is blocking notifications';
 const delistedResult = buildDriverResult({
   status: 'issue',
   flags: ['noLongerListed'],
@@ -93,6 +101,28 @@ test("a changed plate never shows the old plate's result", async () => {
   expect(await screen.findAllByText('Not checked yet')).toHaveLength(3);
 });
 
+test('the plate on the hero card opens the form to change it', async () => {
+  await launchWithClearResults();
+  await pressButton('Change vehicle: T123456C');
+  await enterText('Plate or medallion number', 'T654321C');
+  await submitForm('Save');
+  expect(await screen.findByText('Not checked yet: Vehicle, Tickets.')).toBeOnTheScreen();
+});
+
+test('a medallion number is not presented as a plate', async () => {
+  await renderApp({ profile: { ...driverProfile, plateNumber: '7A21' } });
+  expect(await screen.findAllByText('Medallion 7A21')).toHaveLength(2);
+});
+
+test('the hero asks for the number that Check all cannot supply', async () => {
+  const profile = { ...driverProfile, tlcLicenseNumber: null };
+  const results = [buildVehicleResult(), buildEmptyTicketsResult()];
+  await launchApp(await createServicesWithResults(results, { profile }));
+  expect(
+    await screen.findByText(/Add your TLC license number to check the rest/),
+  ).toBeOnTheScreen();
+});
+
 test('the cooldown survives a restart', async () => {
   const services = await renderApp({ profile: driverProfile });
   await pressButton('Check now: Driver');
@@ -104,14 +134,7 @@ test('the cooldown survives a restart', async () => {
 
 test("the server's cooldown shows its remaining time and no failure", async () => {
   const { memoryApi } = await launchWithClearResults();
-  const sendRequest = memoryApi.fetch.bind(memoryApi);
-  jest
-    .spyOn(memoryApi, 'fetch')
-    .mockImplementation((request, signal) =>
-      request.url.endsWith('/checks')
-        ? Promise.resolve(createErrorResponse(429, 'cooldown', { 'Retry-After': '17' }))
-        : sendRequest(request, signal),
-    );
+  mockErrorResponse(memoryApi, '/checks', 429, 'cooldown', { 'Retry-After': '17' });
   await pressButton('Check now: Driver');
   expect(await screen.findByText('Try again in 17 s')).toBeOnTheScreen();
   expect(screen.queryByText(UNAVAILABLE_MESSAGE)).toBeNull();
@@ -175,4 +198,14 @@ test('a subscriber sees no locked card', async () => {
   await renderApp({ profile: driverProfile, purchases: ['monitorPro'] });
   await screen.findByRole('button', { name: 'Check all' });
   expect(screen.queryByText('Automatic daily checks')).toBeNull();
+});
+
+test('a subscriber is warned until the phone allows notifications', async () => {
+  const { push } = await launchSubscriberApp(
+    createSubscriberServices({ storage: seedEnabledNotifications('denied') }),
+  );
+  expect(screen.getByText(BLOCKED_TITLE)).toBeOnTheScreen();
+  await push.setPermission('granted');
+  returnToForeground();
+  await waitFor(() => expect(screen.queryByText(BLOCKED_TITLE)).toBeNull());
 });

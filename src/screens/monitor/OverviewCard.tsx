@@ -12,7 +12,7 @@ import type { CheckRunner } from '../../hooks/monitor/useCheckRunner';
 import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useProfile } from '../../hooks/useProfile';
 import { AutoCheckStatus } from '../alerts/AutoCheckStatus';
-import { HeroCaption, HeroTitle, HeroTopRow } from './HeroParts';
+import { HeroTitle, HeroTopRow } from './HeroParts';
 import { describeOverview } from './text/overviewText';
 
 interface OverviewCardProps {
@@ -37,15 +37,13 @@ export function OverviewCard({ checks, runner }: OverviewCardProps): ReactElemen
   return (
     <HeroCard>
       <Column gap="sm">
-        <HeroTopRow plate={isCandidate ? null : plateNumber}>
-          {monitorPro && !needsSetup ? (
-            <AutoCheckStatus />
-          ) : (
-            <HeroCaption>
-              {t(isCandidate ? 'monitor.overview.candidateCaption' : 'monitor.overview.caption')}
-            </HeroCaption>
+        <HeroTopRow
+          caption={t(
+            isCandidate ? 'monitor.overview.candidateCaption' : 'monitor.overview.caption',
           )}
-        </HeroTopRow>
+          plate={isCandidate ? null : plateNumber}
+          onEditPlate={() => navigation.navigate('EditProfile', { focusField: 'plateNumber' })}
+        />
         <HeroTitle title={title} tone={tone} />
         <Text color="onHero">{message}</Text>
       </Column>
@@ -70,6 +68,7 @@ export function OverviewCard({ checks, runner }: OverviewCardProps): ReactElemen
           {...runner.buttonProps}
         />
       )}
+      {monitorPro && !needsSetup && <AutoCheckStatus />}
     </HeroCard>
   );
 }

@@ -17,7 +17,7 @@ import { joinPhrases } from '../../i18n/joinPhrases';
 import type { ScreenProps } from '../../navigation/routes';
 import { OfflineBanner } from './CheckBanners';
 import { DetailSections } from './DetailSections';
-import { HeroAmount, HeroCaption, HeroDates, HeroTitle, HeroTopRow } from './HeroParts';
+import { HeroAmount, HeroDates, HeroTitle, HeroTopRow } from './HeroParts';
 import { PaymentButtons } from './PaymentButtons';
 import {
   describeTicketStage,
@@ -56,9 +56,10 @@ function TicketDetail({ result, summonsNumber }: TicketDetailProps): ReactElemen
       <OfflineBanner hasResults />
       <HeroCard>
         <Column>
-          <HeroTopRow plate={joinPhrases(result.plate, result.state)}>
-            <HeroCaption>{getAmountDueLabel(wording, ticket)}</HeroCaption>
-          </HeroTopRow>
+          <HeroTopRow
+            caption={getAmountDueLabel(wording, ticket)}
+            plate={joinPhrases(result.plate, result.state)}
+          />
           {ticket.amountDueCents === null ? (
             <HeroTitle title={t('tickets.detail.noAmount')} />
           ) : (

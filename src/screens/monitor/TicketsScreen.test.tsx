@@ -8,7 +8,7 @@ import {
   getRelativeDate,
 } from '../../../dev/memoryApi/cannedResults';
 import { pressButton, selectOption } from '../../../test/actions/controls';
-import { createServicesWithResults } from '../../../test/actions/monitor';
+import { createServicesWithResults, mockErrorResponse } from '../../../test/actions/monitor';
 import { buildEmptyTicketsResult } from '../../../test/factories/checks';
 import { getPastTimestamp } from '../../../test/factories/timestamps';
 import { setUpFakeTimers } from '../../../test/fakeTimers';
@@ -62,6 +62,17 @@ test('a list of 2,000 tickets mounts only a window of rows', async () => {
   expect(screen.getAllByText('Fire hydrant').length).toBeLessThan(30);
 });
 
+test('a plate over the ticket limit gets a link to CityPay and no total', async () => {
+  const { memoryApi } = await launchApp(await createServicesWithResults([]));
+  mockErrorResponse(memoryApi, '/checks', 422, 'tooManyTickets');
+  await pressButton(/^Tickets/);
+  await pressButton('Check now');
+  await screen.findByText(/^This plate has too many tickets/);
+  await pressButton('Open CityPay');
+  expect(openURL).toHaveBeenLastCalledWith(expect.stringContaining('citypay'));
+  expect(screen.queryByText(/\$/)).toBeNull();
+});
+
 test('an estimate whose date has passed has no countdown', async () => {
   const nextStep = {
     kind: 'judgment',
@@ -79,6 +90,7 @@ test('an unreadable amount stays under Open and marks the total as incomplete', 
   );
   expect(await screen.findByText('Amount unavailable')).toBeOnTheScreen();
   expect(screen.getByText('Total due, at least')).toBeOnTheScreen();
+  expect(screen.getByText(/1 with no amount/)).toBeOnTheScreen();
 });
 
 test('a medallion shows beside its plate', async () => {

@@ -63,6 +63,8 @@ export function describeOverview(
           singleCheck ? `monitor.purposes.${singleCheck.kind}` : 'monitor.overview.setup.message',
         ),
       };
+    case 'checking':
+      return { title: t('monitor.checking'), message: t('monitor.overview.checking') };
     case 'unchecked':
     case 'failed':
       return {
@@ -76,6 +78,13 @@ export function describeOverview(
         message: t('monitor.overview.partlyChecked.message', { kinds }),
       };
     }
+    case 'missingIdentifier':
+      return {
+        title: t('monitor.overview.partlyChecked.title'),
+        message: t('monitor.overview.missingIdentifier', {
+          identifier: t(`monitor.missing.${overview.kind}.identifier`),
+        }),
+      };
     case 'clear': {
       if (!singleCheck?.result) {
         return {

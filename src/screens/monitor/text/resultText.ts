@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Tone } from '../../../constants/theme';
 import { countDaysBetween, type CalendarDate } from '../../../domain/calendarDate';
 import { getApplicationProgress } from '../../../domain/monitor/applicationProgress';
+import { isMedallionNumber } from '../../../domain/monitor/checkRequests';
 import type {
   ApplicationResult,
   CheckKind,
@@ -52,6 +53,12 @@ export function getBadge({ t }: CheckWording, { result, findings: [finding] }: C
   return { label: t('monitor.status.clear'), tone: 'success' };
 }
 
+function describePlate(t: TFunction, plate: string, state: string): string {
+  return isMedallionNumber(plate, state)
+    ? t('monitor.identifiers.medallion', { number: plate })
+    : t('monitor.identifiers.plate', { plate, state });
+}
+
 /** Names what `request` looks up, so that a typing error is noticed. */
 export function describeRequest({ t }: CheckWording, request: CheckRequest): string {
   switch (request.kind) {
@@ -60,11 +67,11 @@ export function describeRequest({ t }: CheckWording, request: CheckRequest): str
     case 'application':
       return t('monitor.identifiers.application', { number: request.applicationNumber });
     case 'tickets':
-      return t('monitor.identifiers.plate', { plate: request.plate, state: request.state });
+      return describePlate(t, request.plate, request.state);
     case 'vehicle': {
       const { plate, state, vehicleLicense } = request;
       return joinPhrases(
-        plate && state && t('monitor.identifiers.plate', { plate, state }),
+        plate && state && describePlate(t, plate, state),
         vehicleLicense && t('monitor.identifiers.license', { number: vehicleLicense }),
       );
     }
@@ -77,11 +84,12 @@ function describeExpiry(
 ): string | null {
   if (date === null) return null;
   const dayCount = countDaysBetween(today, date);
-  if (dayCount < 0) return t('monitor.summary.expired', { date: formatDate(date) });
+  const nonBreakingDate = formatDate(date).replace(/ /g, '\u00a0');
+  if (dayCount < 0) return t('monitor.summary.expired', { date: nonBreakingDate });
   if (dayCount === 0) return t('monitor.summary.expiresToday');
   return dayCount <= EXPIRY_COUNTDOWN_DAY_COUNT
     ? t('monitor.summary.expiresSoon', { count: dayCount })
-    : t('monitor.summary.expires', { date: formatDate(date) });
+    : t('monitor.summary.expires', { date: nonBreakingDate });
 }
 
 function summarizeTickets({ t }: CheckWording, result: TicketsResult): string | null {
