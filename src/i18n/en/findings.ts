@@ -142,7 +142,7 @@ export const findings = {
   dmvUnavailable: {
     label: 'Partly checked',
     summary: 'DMV data was unavailable at the last check.',
-    advice: 'Only TLC’s record was checked. Any DMV signal here is from an earlier check.',
+    advice: 'Only TLC’s record was checked. Any DMV warning here is from an earlier check.',
   },
   lastKnownPlate: {
     label: 'Last known plate',

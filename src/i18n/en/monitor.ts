@@ -149,7 +149,7 @@ export const monitor = {
     inactive: 'Not active',
   },
   dmvStatuses: {
-    ok: 'No signal found',
+    ok: 'No issue found',
     issue: 'Possible issue',
     notFound: 'No New York record found',
     error: 'Could not be checked',

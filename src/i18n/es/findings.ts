@@ -155,7 +155,7 @@ export const findings: Translation<typeof english> = {
     label: 'Consulta parcial',
     summary: 'Los datos del DMV no estaban disponibles en la última consulta.',
     advice:
-      'Solo se consultó el registro de la TLC. Cualquier señal del DMV es de una consulta anterior.',
+      'Solo se consultó el registro de la TLC. Cualquier aviso del DMV es de una consulta anterior.',
   },
   lastKnownPlate: {
     label: 'Última placa conocida',

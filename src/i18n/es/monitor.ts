@@ -162,7 +162,7 @@ export const monitor: Translation<typeof english> = {
     inactive: 'Inactivo',
   },
   dmvStatuses: {
-    ok: 'Sin señales de riesgo',
+    ok: 'Sin novedad',
     issue: 'Posible problema',
     notFound: 'Sin registro en Nueva York',
     error: 'No se pudo consultar',

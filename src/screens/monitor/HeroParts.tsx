@@ -42,7 +42,7 @@ function PlateBadge({ plate, icon }: { plate: string; icon?: IconName }): ReactE
       >
         {plate}
       </Text>
-      {icon && <Icon name={icon} size={14} color="onAccent" />}
+      {icon && <Icon name={icon} size={16} color="onAccent" />}
     </Row>
   );
 }
@@ -66,7 +66,7 @@ export function HeroTopRow({ caption, plate, onEditPlate }: HeroTopRowProps): Re
             onPress={onEditPlate}
             style={styles.plateButton}
           >
-            <PlateBadge plate={plate} icon="pencil" />
+            <PlateBadge plate={plate} icon="create-outline" />
           </Touchable>
         ) : (
           <PlateBadge plate={plate} />
