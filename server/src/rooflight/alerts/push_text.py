@@ -78,11 +78,12 @@ STATUS_BODIES = {
     ),
     CheckFlag.BOOT_RISK: Template(
         "Your vehicle could be booted or towed for tickets in judgment. Tap to see what to do.",
-        "Podrían inmovilizar o remolcar su vehículo por multas con sentencia. Toque para ver más.",
+        "Podrían inmovilizar o remolcar su vehículo por multas con fallo judicial. "
+        "Toque para ver más.",
     ),
     CheckFlag.REGISTRATION_RISK: Template(
         "Tickets in judgment could block your registration. Tap to see what to do.",
-        "Las multas con sentencia podrían bloquear su registro. Toque para ver más.",
+        "Las multas con fallo judicial podrían bloquear su registro. Toque para ver más.",
     ),
     CheckFlag.APPLICATION_DENIED: Template(
         "Public data shows it as denied. Verify with TLC.",
