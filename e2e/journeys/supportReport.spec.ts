@@ -6,7 +6,7 @@ test('the server accepts a report with a reply address and a details file', asyn
 }) => {
   await app.launch();
   await app.openTab('Settings');
-  await app.pressButton('Report a problem');
+  await app.pressButton('Help and support');
   await page.getByLabel('Your message').fill('¿Por qué no aparece mi multa?\nGracias 🚕');
   await page.getByLabel('Your email').fill(' ana@example.com ');
   await page.getByRole('switch', { name: 'Attach a details file' }).click();

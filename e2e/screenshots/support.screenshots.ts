@@ -3,7 +3,7 @@ import { expect, test } from '../fixtures';
 test('support report', async ({ app, capture, context, page, t }) => {
   await app.launch();
   await app.openTab(t('common.tabs.Settings'));
-  await app.pressButton(t('support.title'));
+  await app.pressButton(t('support.helpTitle'));
   await expect(app.getText(t('support.topics.general.introduction'))).toBeVisible();
   await capture('support-first-use');
   await app.pressButton(t('support.commonQuestions.recordNotFound.question'));
@@ -23,7 +23,7 @@ test('support report', async ({ app, capture, context, page, t }) => {
 
   await app.pressButton(t('common.back'));
   await context.setOffline(true);
-  await app.pressButton(t('support.title'));
+  await app.pressButton(t('support.helpTitle'));
   await expect(app.getText(t('support.errors.offline'))).toBeVisible();
   await capture('support-offline-draft');
 });

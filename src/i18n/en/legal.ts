@@ -82,15 +82,15 @@ export const legal = {
       },
       monitoring: {
         title: 'With Rooflight Pro',
-        body: 'To check for you every day, our server saves your numbers, their latest results, your alerts, your language and, if notifications are on, your phone’s notification address. Each alert is deleted after 180 days, and all of this 30 days after the store confirms that your subscription has ended.\n\nNotifications travel through Apple or Google. They never include a plate or license number.',
+        body: 'To check for you every day, our server saves your numbers, their latest results, your alerts, your language and, if notifications are on, your phone’s notification address. The results can include your first name and last initial, your car’s VIN and your tickets.\n\nEach alert is deleted after 180 days, and all of this 30 days after the store confirms that your subscription has ended.\n\nAlerts travel through Apple or Google. They can name a ticket’s amount or a possible issue, but never a plate or license number.',
       },
       purchases: {
         title: 'Purchases',
-        body: 'Apple or Google takes the payment, so we never see your card. Our server confirms a purchase with the store and saves its reference, type and dates, for up to 90 days after it ends.',
+        body: 'Apple or Google takes the payment, so we never see your card. Our server confirms a purchase with the store and saves its reference, type and dates until 90 days after the store confirms that it has ended. The exam unlock ends only with a refund.',
       },
       support: {
         title: 'When you report a problem',
-        body: 'Your message is emailed to our support mailbox, with your email address and the details file if you add them. Our server then deletes its copy. To have the email deleted too, ask us in Report a problem.',
+        body: 'Your message is emailed to our support mailbox, with your email address and the details file if you add them. Our server then deletes its copy. The details file for a result includes that result’s plate or number. To have the email deleted too, write to us from Help and support in Settings.',
       },
       excludedData: {
         title: 'What we never ask for',
@@ -129,7 +129,7 @@ export const legal = {
       },
       contact: {
         title: 'Contact',
-        body: 'For questions about these terms or your privacy, use Report a problem in Settings.',
+        body: 'For questions about these terms or your privacy, write to us from Help and support in Settings.',
       },
     },
   },

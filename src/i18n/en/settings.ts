@@ -24,7 +24,7 @@ export const settings = {
         'Your license, vehicle and tickets are not checked in this mode, and you get no alerts about them. Choose Both to include them.',
     },
   },
-  supportDescription: 'Common questions, or write to us',
+  supportDescription: 'Find answers or report a problem',
   version: 'Rooflight {{version}}',
   independence: 'Independent of TLC, every other agency and every rideshare company.',
   deletion: {

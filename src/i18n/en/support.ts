@@ -1,6 +1,6 @@
 export const support = {
-  title: 'Report a problem',
-  screenTitle: 'Help and support',
+  reportTitle: 'Report a problem',
+  helpTitle: 'Help and support',
   commonQuestionsTitle: 'Common questions',
   commonQuestions: {
     recordNotFound: {
@@ -28,7 +28,7 @@ export const support = {
     general: {
       title: 'Write to us',
       introduction: 'We can help with the app, but we cannot change a TLC, city or DMV record.',
-      draft: 'This is a message that you have not sent yet.',
+      draft: 'You have not sent this message yet.',
     },
     question: {
       title: 'A mistake in a question?',
@@ -52,7 +52,7 @@ export const support = {
     'Do not include personal documents, your Social Security number, passwords or bank details.',
   replyAddress: {
     label: 'Your email (optional)',
-    hint: 'Used only to reply to you.',
+    hint: 'Add it if you want a reply. We use it for nothing else.',
     invalid: 'Enter an address like name@example.com, or leave this empty.',
   },
   details: {

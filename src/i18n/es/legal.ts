@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const legal: Translation<typeof english> = {
   disclaimer: {
-    title: 'Avisos',
+    title: 'Avisos legales',
     summary:
       'Rooflight muestra datos públicos, que pueden estar atrasados o incompletos. Verifique con la agencia oficial antes de actuar.',
     sections: {
@@ -85,15 +85,15 @@ export const legal: Translation<typeof english> = {
       },
       monitoring: {
         title: 'Con Rooflight Pro',
-        body: 'Para consultar por usted cada día, nuestro servidor guarda sus números, sus últimos resultados, sus alertas, su idioma y, si activó las notificaciones, la dirección de notificaciones de su teléfono. Cada alerta se elimina a los 180 días, y todo esto 30 días después de que la tienda confirme que su suscripción terminó.\n\nLas notificaciones pasan por Apple o Google. Nunca incluyen una placa ni un número de licencia.',
+        body: 'Para consultar por usted cada día, nuestro servidor guarda sus números, sus últimos resultados, sus alertas, su idioma y, si activó las notificaciones, la dirección de notificaciones de su teléfono. Los resultados pueden incluir su nombre y la inicial de su apellido, el VIN de su vehículo y sus multas.\n\nCada alerta se elimina a los 180 días, y todo esto 30 días después de que la tienda confirme que su suscripción terminó.\n\nLas alertas pasan por Apple o Google. Pueden mencionar el monto de una multa o un posible problema, pero nunca una placa ni un número de licencia.',
       },
       purchases: {
         title: 'Compras',
-        body: 'Apple o Google hace el cobro, así que nunca vemos su tarjeta. Nuestro servidor confirma la compra con la tienda y guarda su referencia, su tipo y sus fechas, hasta 90 días después de que termine.',
+        body: 'Apple o Google hace el cobro, así que nunca vemos su tarjeta. Nuestro servidor confirma la compra con la tienda y guarda su referencia, su tipo y sus fechas hasta 90 días después de que la tienda confirme que terminó. La práctica completa solo termina con un reembolso.',
       },
       support: {
         title: 'Cuando reporta un problema',
-        body: 'Su mensaje se envía por correo a nuestro buzón de soporte, con su correo electrónico y el archivo de detalles si usted los agrega. Después, nuestro servidor elimina su copia. Para que eliminemos también el correo, pídalo en Reportar un problema.',
+        body: 'Su mensaje se envía por correo a nuestro buzón de soporte, con su correo electrónico y el archivo de detalles si usted los agrega. Después, nuestro servidor elimina su copia. El archivo de detalles de un resultado incluye su placa o número. Para que eliminemos también el correo, escríbanos desde Ayuda y soporte en Ajustes.',
       },
       excludedData: {
         title: 'Lo que nunca le pedimos',
@@ -123,8 +123,8 @@ export const legal: Translation<typeof english> = {
         body: 'Pro es una suscripción mensual o anual que se cobra a su cuenta del App Store o de Google Play, al precio que ve antes de comprar. Se renueva automáticamente, y la prueba gratis pasa a ser de pago, salvo que cancele en la tienda al menos 24 horas antes de que termine el período. Cuando Pro termina, se detienen las consultas diarias, las alertas y los recordatorios, y sus plazos se conservan.',
       },
       examUnlock: {
-        title: 'Examen completo',
-        body: 'El examen completo es una compra única, aparte de Pro. Es material de estudio: no reemplaza el curso obligatorio ni el examen oficial.',
+        title: 'Práctica completa',
+        body: 'La práctica completa es una compra única, aparte de Pro. Es material de estudio: no reemplaza el curso obligatorio ni el examen oficial.',
       },
       refunds: {
         title: 'Reembolsos y otro teléfono',
@@ -132,7 +132,7 @@ export const legal: Translation<typeof english> = {
       },
       contact: {
         title: 'Contacto',
-        body: 'Si tiene preguntas sobre estos términos o su privacidad, use Reportar un problema en Ajustes.',
+        body: 'Si tiene preguntas sobre estos términos o su privacidad, escríbanos desde Ayuda y soporte en Ajustes.',
       },
     },
   },

@@ -7,7 +7,7 @@ export const onboarding: Translation<typeof english> = {
     title: 'Antes de empezar',
     independence: {
       title: 'Rooflight es independiente',
-      body: 'No es parte de la TLC, del DMV, de otra agencia ni de una empresa de transporte.',
+      body: 'No es parte de la TLC, del DMV, de otra agencia ni de ninguna empresa de viajes.',
     },
     verification: {
       title: 'Los resultados pueden estar incompletos',

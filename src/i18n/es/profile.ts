@@ -34,7 +34,7 @@ export const profile: Translation<typeof english> = {
     plateState: {
       label: 'Estado que emitió la placa',
       hint: 'Las placas de la TLC y los medallones son de NY.',
-      error: 'Escriba las dos letras de un estado de EE. UU., como NY.',
+      error: 'Escriba las dos letras del estado, como NY.',
     },
     vehicleLicenseNumber: {
       label: 'Número de licencia del vehículo',

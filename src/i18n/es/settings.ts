@@ -27,7 +27,7 @@ export const settings: Translation<typeof english> = {
         'En este modo no se consultan su licencia, su vehículo ni sus multas, ni recibe sus alertas. Elija “Las dos cosas” para incluirlos.',
     },
   },
-  supportDescription: 'Preguntas frecuentes y contacto',
+  supportDescription: 'Vea respuestas o reporte un problema',
   version: 'Rooflight {{version}}',
   independence:
     'Independiente de la TLC, de otras agencias y de las empresas de viajes por aplicación.',
@@ -38,8 +38,7 @@ export const settings: Translation<typeof english> = {
     message:
       'Se borran su perfil, resultados, alertas, plazos, recordatorios y progreso del examen, y lo que nuestro servidor guarda de este teléfono. No se puede deshacer.',
     offline: 'Lo del servidor se borrará cuando abra Rooflight con conexión.',
-    subscription:
-      'Esto no cancela una suscripción. Cancélela en {{store}}. Usted conserva sus compras.',
+    subscription: 'Conserva sus compras. Si tiene una suscripción, debe cancelarla en {{store}}.',
     confirm: 'Sí, eliminar todo',
     running: { title: 'Eliminando sus datos', message: 'Solo toma un momento.' },
     failed: {

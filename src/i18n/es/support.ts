@@ -2,8 +2,8 @@ import type { support as english } from '../en/support';
 import type { Translation } from '../translation';
 
 export const support: Translation<typeof english> = {
-  title: 'Reportar un problema',
-  screenTitle: 'Ayuda y soporte',
+  reportTitle: 'Reportar un problema',
+  helpTitle: 'Ayuda y soporte',
   commonQuestionsTitle: 'Preguntas frecuentes',
   commonQuestions: {
     recordNotFound: {
@@ -32,7 +32,7 @@ export const support: Translation<typeof english> = {
       title: 'Escríbanos',
       introduction:
         'Podemos ayudarle con la app, pero no podemos cambiar un registro de la TLC, la ciudad o el DMV.',
-      draft: 'Este es un mensaje que todavía no ha enviado.',
+      draft: 'Todavía no ha enviado este mensaje.',
     },
     question: {
       title: '¿Un error en una pregunta?',
@@ -57,7 +57,7 @@ export const support: Translation<typeof english> = {
     'No incluya documentos personales, su número de Seguro Social, contraseñas ni datos bancarios.',
   replyAddress: {
     label: 'Su correo electrónico (opcional)',
-    hint: 'Solo se usa para responderle.',
+    hint: 'Agréguelo si quiere una respuesta. No lo usamos para nada más.',
     invalid: 'Escriba un correo como nombre@example.com, o déjelo vacío.',
   },
   details: {
@@ -68,7 +68,7 @@ export const support: Translation<typeof english> = {
     language: 'Idioma: español',
     mode: 'Modo: {{mode}}',
     monitorPro: 'Rooflight Pro: {{answer}}',
-    examUnlock: 'Examen completo: {{answer}}',
+    examUnlock: 'Práctica completa: {{answer}}',
     yes: 'sí',
     no: 'no',
   },

@@ -46,6 +46,7 @@ export function IdentifierFields({ form, mode, focusField }: IdentifierFieldsPro
         return (
           <TextField
             key={field}
+            selectTextOnFocus={field === focusField}
             {...inputPropsByField[field]}
             control={form.control}
             name={field}

@@ -59,7 +59,7 @@ export function SettingsScreen(): ReactElement {
       <ListGroup>
         <ListRow
           icon="chatbubble-ellipses-outline"
-          title={t('support.title')}
+          title={t('support.helpTitle')}
           description={t('settings.supportDescription')}
           onPress={() => navigation.navigate('SupportReport', { topic: 'general' })}
         />

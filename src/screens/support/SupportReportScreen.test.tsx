@@ -26,7 +26,7 @@ const questionDraftSeed = {
 
 async function openReportForm() {
   await openTab('Settings');
-  await pressButton(/Report a problem/);
+  await pressButton(/Help and support/);
   return screen.findByLabelText(MESSAGE_LABEL);
 }
 

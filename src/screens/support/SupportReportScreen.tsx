@@ -25,12 +25,13 @@ import { ReportFields } from './ReportFields';
 import { SendFooter } from './SendFooter';
 
 interface ReportFormProps {
+  title: string;
   /** Read on mount only. It keeps its own subject, so its text never gets another's details. */
   savedDraft: ReportDraft | null;
   emptyDraft: ReportDraft;
 }
 
-function ReportForm({ savedDraft, emptyDraft }: ReportFormProps): ReactElement {
+function ReportForm({ title, savedDraft, emptyDraft }: ReportFormProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [restoredDraft, setRestoredDraft] = useState(savedDraft);
@@ -71,7 +72,7 @@ function ReportForm({ savedDraft, emptyDraft }: ReportFormProps): ReactElement {
 
   return (
     <Screen
-      title={t('support.screenTitle')}
+      title={title}
       footer={
         <SendFooter
           error={sendReport.error}
@@ -103,12 +104,15 @@ function ReportForm({ savedDraft, emptyDraft }: ReportFormProps): ReactElement {
 export function SupportReportScreen({ route }: ScreenProps<'SupportReport'>): ReactElement {
   const { t } = useTranslation();
   const draftQuery = useReportDraft();
+  const title = t(route.params.topic === 'general' ? 'support.helpTitle' : 'support.reportTitle');
   if (draftQuery.data === undefined) {
     return (
-      <Screen title={t('support.screenTitle')}>
+      <Screen title={title}>
         <QueryFallback queries={[draftQuery]} />
       </Screen>
     );
   }
-  return <ReportForm savedDraft={draftQuery.data} emptyDraft={createDraft(route.params)} />;
+  return (
+    <ReportForm title={title} savedDraft={draftQuery.data} emptyDraft={createDraft(route.params)} />
+  );
 }
