@@ -52,6 +52,10 @@ export function NotificationSection(): ReactElement {
       {permissionActions.map(([title, permission]) => (
         <DevAction key={permission} title={title} onRun={() => changePermission(permission)} />
       ))}
+      <DevAction
+        title="Tap the reminder of a deleted deadline"
+        onRun={() => fakePush.tapNotification({ deadlineId: 'deleted' })}
+      />
       <DetailRow label="Scheduled reminders" value={String(reminders.length)} />
       {reminders.map(({ id, deadlineId, title, body, triggerAt }) => (
         <ListRow

@@ -40,7 +40,7 @@ test('free user', async ({ app, page, capture, t }) => {
 
   await app.pressButton(t('deadlines.next.dismiss'));
   await app.getText(t('deadlines.verify')).scrollIntoViewIfNeeded();
-  await page.getByRole('button', { name: t('deadlines.completion.undo') }).click({ trial: true });
+  await page.getByRole('button', { name: t('deadlines.undo') }).click({ trial: true });
   await capture('deadlines-completed');
 });
 
@@ -70,6 +70,21 @@ test('Pro user', async ({ app, page, capture, t }) => {
   await app.pressButton(t('notifications.settings.quietHourEnd'));
   await capture('deadlines-hour-picker');
   await app.pressButton(t('common.cancel'));
+
+  await app.runDevAction('Expire Pro');
+  await expect(app.getText(t('notifications.settings.lockedTitle'))).toBeVisible();
+  await capture('deadlines-reminder-settings-locked');
+});
+
+test('notifications off and a deleted deadline', async ({ app, capture, t }) => {
+  await app.launch({ purchases: ['monitorPro'] });
+  await openSampleDeadlines(app, t);
+  await expect(app.getText(t('notifications.off.title'))).toBeVisible();
+  await capture('deadlines-notifications-off');
+
+  await app.runDevAction('Tap the reminder of a deleted deadline');
+  await expect(app.getText(t('deadlines.missing.title'))).toBeVisible();
+  await capture('deadlines-deleted');
 });
 
 test('suggestions', async ({ app, capture, t }) => {

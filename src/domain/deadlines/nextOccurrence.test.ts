@@ -45,6 +45,17 @@ test('a next occurrence that is already in the list is not offered again', () =>
   expect(getNextOccurrence(deadline, { ...context, deadlines })).toBeNull();
 });
 
+test('a next drug test that was added from a suggestion is not offered again', () => {
+  const deadline = buildDeadline({ type: 'drugTest', title: 'LabCorp', dueDate: '2027-10-20' });
+  const suggestedDeadline = buildDeadline({
+    type: 'drugTest',
+    title: 'Yearly drug test',
+    dueDate: '2028-10-20',
+    suggestionKey: 'drugTest:2028-10-20',
+  });
+  expect(getNextOccurrence(deadline, { ...context, deadlines: [suggestedDeadline] })).toBeNull();
+});
+
 test("another car's deadline with the same title does not prevent the offer", () => {
   const deadline = buildDeadline({ type: 'insurance', dueDate: '2027-11-20' });
   const deadlines = [deadline, buildDeadline({ type: 'insurance', dueDate: '2028-03-01' })];

@@ -28,7 +28,7 @@ export function getNextOccurrence(
     (other) =>
       other.id !== id &&
       other.type === type &&
-      other.title === title &&
+      (other.title === title || other.suggestionKey !== null) &&
       other.dueDate === nextDueDate,
   );
   if (isAlreadyAdded) return null;

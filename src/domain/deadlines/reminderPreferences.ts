@@ -9,7 +9,8 @@ export interface ReminderPreferences {
   quietHourEnd: number;
 }
 
-export const reminderOffsetOptions = [60, 30, 14, 7, 3, 1, 0];
+/** The windows for the drug test and the renewal course open 90 days ahead. */
+export const reminderOffsetOptions = [90, 60, 30, 14, 7, 3, 1, 0];
 
 export const defaultReminderPreferences: ReminderPreferences = {
   enabled: false,

@@ -3,7 +3,16 @@ import sortBy from 'lodash/sortBy';
 import { addCalendarDays, addCalendarMonths, type CalendarDate } from '../calendarDate';
 import type { Deadline, DeadlineType } from './deadline';
 
-const RENEWAL_FILING_DAY_COUNT = 30;
+/** How many days before the record's date each kind of deadline is due. */
+const leadDayCounts = {
+  licenseRenewal: 30,
+  vehicleRenewal: 30,
+  permitRenewal: 30,
+  // A medallion expires on May 31, and filing after April 30 can carry a penalty.
+  medallionRenewal: 31,
+  drugTest: 0,
+  application: 0,
+};
 const DRUG_TEST_WINDOW_DAY_COUNT = 90;
 /** A license lasts 3 years, with a test due on both anniversaries and at expiration. */
 const DRUG_TEST_MONTH_OFFSETS = [-24, -12, 0];
@@ -12,6 +21,7 @@ const DRUG_TEST_MONTH_OFFSETS = [-24, -12, 0];
 export interface RecordDates {
   licenseExpiration?: CalendarDate | null;
   vehicleExpiration?: CalendarDate | null;
+  medallionExpiration?: CalendarDate | null;
   permitExpiration?: CalendarDate | null;
   applicationDeadline?: CalendarDate | null;
 }
@@ -19,7 +29,7 @@ export interface RecordDates {
 export interface Suggestion {
   /** Changes with the due date, so the next license term is suggested again. */
   key: string;
-  kind: 'licenseRenewal' | 'vehicleRenewal' | 'permitRenewal' | 'drugTest' | 'application';
+  kind: keyof typeof leadDayCounts;
   type: DeadlineType;
   dueDate: CalendarDate;
   /** The expiration date for a renewal, and `dueDate` otherwise. */
@@ -33,8 +43,7 @@ export function getDrugTestWindowStart(dueDate: CalendarDate): CalendarDate {
 }
 
 function listCandidates(recordDates: RecordDates, today: CalendarDate): Candidate[] {
-  const { licenseExpiration, vehicleExpiration, permitExpiration, applicationDeadline } =
-    recordDates;
+  const { licenseExpiration } = recordDates;
   const drugTestDate =
     licenseExpiration &&
     DRUG_TEST_MONTH_OFFSETS.map((monthOffset) =>
@@ -42,17 +51,16 @@ function listCandidates(recordDates: RecordDates, today: CalendarDate): Candidat
     ).find((date) => date >= today);
   const sources = [
     { kind: 'licenseRenewal', type: 'renewal', finalDate: licenseExpiration },
-    { kind: 'vehicleRenewal', type: 'renewal', finalDate: vehicleExpiration },
-    { kind: 'permitRenewal', type: 'renewal', finalDate: permitExpiration },
+    { kind: 'vehicleRenewal', type: 'renewal', finalDate: recordDates.vehicleExpiration },
+    { kind: 'medallionRenewal', type: 'renewal', finalDate: recordDates.medallionExpiration },
+    { kind: 'permitRenewal', type: 'renewal', finalDate: recordDates.permitExpiration },
     { kind: 'drugTest', type: 'drugTest', finalDate: drugTestDate },
-    { kind: 'application', type: 'other', finalDate: applicationDeadline },
+    { kind: 'application', type: 'other', finalDate: recordDates.applicationDeadline },
   ] as const;
 
   return sources.flatMap(({ kind, type, finalDate }) => {
     if (!finalDate || finalDate < today) return [];
-    const dueDate =
-      type === 'renewal' ? addCalendarDays(finalDate, -RENEWAL_FILING_DAY_COUNT) : finalDate;
-    return { kind, type, dueDate, finalDate };
+    return { kind, type, dueDate: addCalendarDays(finalDate, -leadDayCounts[kind]), finalDate };
   });
 }
 

@@ -13,16 +13,17 @@ import {
   listDeadlines,
   listHandledSuggestionKeys,
   markSuggestionHandled,
+  markSuggestionUnhandled,
   saveDeadline,
 } from '../../services/database/deadlines';
 
 const QUERY_KEY_PREFIX = 'deadlines';
 
-type DeadlineMutation<Variables> = UseMutationResult<void, Error, Variables>;
+type DeadlineMutation<Variables, Result = void> = UseMutationResult<Result, Error, Variables>;
 
-function useDeadlineMutation<Variables>(
-  mutationFn: (variables: Variables) => Promise<void>,
-): DeadlineMutation<Variables> {
+function useDeadlineMutation<Variables, Result>(
+  mutationFn: (variables: Variables) => Promise<Result>,
+): DeadlineMutation<Variables, Result> {
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
@@ -43,18 +44,24 @@ export function useHandledSuggestionKeys(): UseQueryResult<string[]> {
   });
 }
 
-export function useCreateDeadline(): DeadlineMutation<DeadlineInput & { suggestionKey?: string }> {
+/** The mutation resolves with the id of the new deadline. */
+export function useCreateDeadline(): DeadlineMutation<
+  DeadlineInput & { suggestionKey?: string },
+  string
+> {
   const { database, generateId } = useServices();
-  return useDeadlineMutation(({ suggestionKey = null, ...input }) => {
+  return useDeadlineMutation(async ({ suggestionKey = null, ...input }) => {
+    const id = generateId();
     const createdAt = new Date().toISOString();
-    return saveDeadline(database, {
+    await saveDeadline(database, {
       ...input,
-      id: generateId(),
+      id,
       suggestionKey,
       completedAt: null,
       createdAt,
       updatedAt: createdAt,
     });
+    return id;
   });
 }
 
@@ -73,4 +80,9 @@ export function useDeleteDeadline(): DeadlineMutation<string> {
 export function useDismissSuggestion(): DeadlineMutation<string> {
   const { database } = useServices();
   return useDeadlineMutation((suggestionKey) => markSuggestionHandled(database, suggestionKey));
+}
+
+export function useRestoreSuggestion(): DeadlineMutation<string> {
+  const { database } = useServices();
+  return useDeadlineMutation((suggestionKey) => markSuggestionUnhandled(database, suggestionKey));
 }

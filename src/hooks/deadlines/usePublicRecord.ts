@@ -11,9 +11,11 @@ export function useSuggestions(): Suggestion[] {
   if (!results || !deadlines || !handledKeys) return [];
 
   const vehicle = results.vehicle?.vehicle;
+  const isMedallion = vehicle?.vehicleClass === 'yellowCab';
   const recordDates = {
     licenseExpiration: results.driver?.driver?.expirationDate,
-    vehicleExpiration: vehicle?.expirationDate,
+    vehicleExpiration: isMedallion ? null : vehicle?.expirationDate,
+    medallionExpiration: isMedallion ? vehicle.expirationDate : null,
     permitExpiration: vehicle?.permit?.expirationDate,
     applicationDeadline: results.application?.deadlineDate,
   };

@@ -1,6 +1,7 @@
 export const deadlines = {
   add: 'Add deadline',
-  added: '“{{title}}” added for {{date}}',
+  added: 'Deadline added for {{date}}',
+  undo: 'Undo',
   sections: { overdue: 'Overdue', dueSoon: 'Next 14 days', later: 'Later', completed: 'Completed' },
   countdown: {
     daysLate_one: '{{count}} day late',
@@ -14,7 +15,7 @@ export const deadlines = {
   verify: 'Rules and dates can change. Verify yours with TLC.',
   empty: {
     title: 'No deadlines yet',
-    message: 'Add the dates that keep you on the road. They are saved on this phone.',
+    message: 'Add the dates that keep you on the road. A check in Monitor finds some for you.',
     typesTitle: 'Start with one',
   },
   types: {
@@ -28,25 +29,25 @@ export const deadlines = {
       name: 'Drug test',
       title: 'Drug test',
       cycle: 'Every year',
-      rule: 'Due every year, in the 90 days before the month and day your TLC license expires. Missing it suspends your license.',
+      rule: 'Due every year on the month and day your TLC license expires. Only a test in the 90 days before counts. If you miss it, you cannot work.',
     },
     inspection: {
       name: 'Inspection',
       title: 'Vehicle inspection',
       cycle: 'Every 4 months, 6 for a green cab',
-      rule: 'Due every 4 months, or every 6 for a green cab. The date on your state sticker is not the TLC due date.',
+      rule: 'Due every 4 months, or 6 for a green cab. If TLC gave you an appointment, use that date, never the one on your state sticker.',
     },
     insurance: {
       name: 'Insurance',
       title: 'Insurance renewal',
       cycle: 'Usually every year',
-      rule: 'Use the end date on your policy. TLC needs proof of new coverage by then, with no gap.',
+      rule: 'Use the end date on your policy. The vehicle cannot work after it unless new coverage starts with no gap.',
     },
     course: {
       name: 'Course',
       title: 'Required course',
       cycle: 'Before each license renewal',
-      rule: 'To renew, you need the TLC renewal course and a defensive driving certificate from the last 3 years.',
+      rule: 'Take TLC’s renewal course and sex trafficking awareness video before you file to renew. Your defensive driving certificate counts for 3 years.',
     },
     other: {
       name: 'Other',
@@ -59,15 +60,28 @@ export const deadlines = {
     add: 'Add',
     addLabel: 'Add {{title}}',
     dismiss: 'No thanks',
-    renewalDetail: 'It expires {{finalDate}}. File by {{dueDate}}.',
-    licenseRenewal: { question: 'Add your license renewal?', title: 'TLC license renewal' },
+    dismissed: 'Suggestion removed',
+    lateRenewalDetail:
+      'It expires {{finalDate}}, and the renewal was due {{dueDate}}. If it is not filed yet, file it now.',
+    licenseRenewal: {
+      question: 'Add your license renewal?',
+      title: 'TLC license renewal',
+      detail: 'It expires {{finalDate}}. Take the renewal course, then file by {{dueDate}}.',
+    },
     vehicleRenewal: {
       question: 'Add your vehicle license renewal?',
       title: 'Vehicle license renewal',
+      detail: 'It expires {{finalDate}}. File by {{dueDate}}.',
+    },
+    medallionRenewal: {
+      question: 'Add the medallion’s renewal?',
+      title: 'Medallion renewal',
+      detail: 'It expires {{finalDate}}. Its owner should file by {{dueDate}}.',
     },
     permitRenewal: {
       question: 'Add your green cab permit renewal?',
       title: 'Green cab permit renewal',
+      detail: 'It expires {{finalDate}}. File by {{dueDate}}.',
     },
     drugTest: {
       question: 'Add your yearly drug test?',
@@ -86,16 +100,16 @@ export const deadlines = {
     checkboxLabel: 'Done: {{title}}',
     completed: 'Marked as done',
     reopened: 'Marked as not done',
-    undo: 'Undo',
   },
   next: {
     title: 'Done. Add the next one?',
     confirm: 'Add the next one',
     dismiss: 'Not now',
+    edit: 'Edit',
     inspection:
-      'The next inspection is due by {{date}}, 4 months from today. If this one was on an earlier day, adjust the date.',
+      'The next inspection is due in 4 months, by {{date}}. If this one was before today, add the next one and edit its date.',
     greenCabInspection:
-      'A green cab’s next inspection is due by {{date}}, 6 months from today. If this one was on an earlier day, adjust the date.',
+      'A green cab’s next inspection is due in 6 months, by {{date}}. If this one was before today, add the next one and edit its date.',
     drugTest: 'Your next drug test is due by {{date}}, a year after this due date.',
     insurance: 'A one-year policy ends next on {{date}}. Check the date on your new policy.',
   },

@@ -12,7 +12,7 @@ export const notifications = {
   },
   blocked: {
     title: 'Your phone is blocking notifications',
-    message: 'Allow them to get reminders and alerts. You can still read them in Alerts.',
+    message: 'Until you allow them, reminders and alerts show only inside Rooflight.',
     allow: 'Allow notifications',
     openSettings: 'Open system settings',
     openFailed: 'Open your phone’s settings, choose Rooflight, and allow notifications.',
@@ -36,10 +36,10 @@ export const notifications = {
     defaultsEmpty: 'With no day chosen, new deadlines start without reminders.',
     quietTitle: 'Quiet hours',
     quietToggle: 'Use quiet hours',
-    quietDescription: 'Drive at night? Reminders wait until you wake up.',
+    quietDescription: 'Sleep by day? Reminders wait until you wake up.',
     quietHourStart: 'Start time',
     quietHourEnd: 'End time',
     quietHint:
-      'Quiet hours apply to deadline reminders. Alerts from the daily check arrive early in the morning; your phone’s Do Not Disturb can silence them.',
+      'Quiet hours do not hold back ticket and license alerts, which usually arrive between 5:30 and 7 AM. Your phone’s Do Not Disturb can silence those.',
   },
 } as const;

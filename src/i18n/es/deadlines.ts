@@ -3,7 +3,8 @@ import type { Translation } from '../translation';
 
 export const deadlines: Translation<typeof english> = {
   add: 'Agregar plazo',
-  added: 'Se agregó “{{title}}” para el {{date}}',
+  added: 'Plazo agregado para el {{date}}',
+  undo: 'Deshacer',
   sections: {
     overdue: 'Vencidos',
     dueSoon: 'Próximos 14 días',
@@ -23,7 +24,7 @@ export const deadlines: Translation<typeof english> = {
   empty: {
     title: 'Aún no tiene plazos',
     message:
-      'Agregue las fechas que necesita cumplir para seguir manejando. Se guardan en este teléfono.',
+      'Agregue las fechas que debe cumplir para seguir manejando. Una consulta en Monitor encuentra algunas por usted.',
     typesTitle: 'Empiece con uno',
   },
   types: {
@@ -38,25 +39,25 @@ export const deadlines: Translation<typeof english> = {
       name: 'Prueba\nde drogas',
       title: 'Prueba de drogas',
       cycle: 'Cada año',
-      rule: 'Se hace cada año, en los 90 días antes del mes y día en que vence su licencia de la TLC. Si no la hace, le suspenden la licencia.',
+      rule: 'Vence cada año, el mismo día y mes que su licencia de la TLC. Solo vale si la hace en los 90 días anteriores. Sin ella no puede trabajar.',
     },
     inspection: {
       name: 'Inspección',
       title: 'Inspección del vehículo',
       cycle: 'Cada 4 meses, o 6 si es taxi verde',
-      rule: 'Se hace cada 4 meses, o cada 6 si es un taxi verde. La fecha de la calcomanía estatal no es la fecha límite de la TLC.',
+      rule: 'Se hace cada 4 meses, o 6 si es taxi verde. Si la TLC le dio una cita, use esa fecha, nunca la de la calcomanía estatal.',
     },
     insurance: {
       name: 'Seguro',
       title: 'Renovación del seguro',
       cycle: 'Por lo general, cada año',
-      rule: 'Use la fecha en que termina su póliza. Para ese día, la TLC necesita prueba de la nueva cobertura, sin interrupción.',
+      rule: 'Use la fecha en que termina su póliza. Después, el vehículo solo puede trabajar si la nueva cobertura empieza sin interrupción.',
     },
     course: {
       name: 'Curso',
       title: 'Curso obligatorio',
       cycle: 'Antes de cada renovación',
-      rule: 'Para renovar, necesita el curso de renovación de la TLC y un certificado de manejo defensivo de los últimos 3 años.',
+      rule: 'Antes de renovar, tome el curso de renovación de la TLC y vea su video sobre la trata sexual. El certificado de manejo defensivo vale por 3 años.',
     },
     other: {
       name: 'Otro',
@@ -69,18 +70,29 @@ export const deadlines: Translation<typeof english> = {
     add: 'Agregar',
     addLabel: 'Agregar {{title}}',
     dismiss: 'No, gracias',
-    renewalDetail: 'Vence el {{finalDate}}. Solicite la renovación a más tardar el {{dueDate}}.',
+    dismissed: 'Sugerencia descartada',
+    lateRenewalDetail:
+      'Vence el {{finalDate}}, y el plazo para renovar era el {{dueDate}}. Si aún no se ha pedido la renovación, pídala ya.',
     licenseRenewal: {
       question: '¿Agregar la renovación de su licencia?',
       title: 'Renovación de la licencia TLC',
+      detail:
+        'Vence el {{finalDate}}. Tome el curso de renovación y renuévela a más tardar el {{dueDate}}.',
     },
     vehicleRenewal: {
       question: '¿Agregar la renovación de la licencia del vehículo?',
       title: 'Renovación de la licencia del vehículo',
+      detail: 'Vence el {{finalDate}}. Renuévela a más tardar el {{dueDate}}.',
+    },
+    medallionRenewal: {
+      question: '¿Agregar la renovación del medallón?',
+      title: 'Renovación del medallón',
+      detail: 'Vence el {{finalDate}}. Su dueño debe renovarlo a más tardar el {{dueDate}}.',
     },
     permitRenewal: {
       question: '¿Agregar la renovación del permiso de taxi verde?',
       title: 'Renovación del permiso de taxi verde',
+      detail: 'Vence el {{finalDate}}. Renuévelo a más tardar el {{dueDate}}.',
     },
     drugTest: {
       question: '¿Agregar su prueba de drogas anual?',
@@ -99,16 +111,16 @@ export const deadlines: Translation<typeof english> = {
     checkboxLabel: 'Hecho: {{title}}',
     completed: 'Marcado como hecho',
     reopened: 'Marcado como pendiente',
-    undo: 'Deshacer',
   },
   next: {
     title: 'Hecho. ¿Agregar el siguiente?',
     confirm: 'Agregar el siguiente',
     dismiss: 'Ahora no',
+    edit: 'Editar',
     inspection:
-      'La próxima inspección vence el {{date}}, en 4 meses a partir de hoy. Si hizo esta antes, ajuste la fecha.',
+      'La próxima inspección vence en 4 meses, el {{date}}. Si hizo esta antes de hoy, agregue el plazo y edite su fecha.',
     greenCabInspection:
-      'La próxima inspección de un taxi verde vence el {{date}}, en 6 meses a partir de hoy. Si hizo esta antes, ajuste la fecha.',
+      'La próxima inspección de un taxi verde vence en 6 meses, el {{date}}. Si hizo esta antes de hoy, agregue el plazo y edite su fecha.',
     drugTest: 'Su próxima prueba de drogas vence el {{date}}, un año después de esta fecha límite.',
     insurance: 'Una póliza de un año termina el {{date}}. Revise la fecha en su nueva póliza.',
   },

@@ -16,14 +16,15 @@ export const notifications: Translation<typeof english> = {
   },
   blocked: {
     title: 'Su teléfono bloquea las notificaciones',
-    message: 'Permítalas para recibir recordatorios y alertas. Aún puede leerlos en Alertas.',
+    message:
+      'Hasta que las permita, verá los recordatorios y las alertas solo dentro de Rooflight.',
     allow: 'Permitir notificaciones',
     openSettings: 'Abrir ajustes del teléfono',
     openFailed: 'Abra los ajustes de su teléfono, elija Rooflight y permita las notificaciones.',
   },
   offsets: {
     label: 'Con cuánta anticipación',
-    sameDay: 'El mismo día',
+    sameDay: 'Ese día',
     days_one: '{{count}} día',
     days_other: '{{count}} días',
   },
@@ -40,10 +41,10 @@ export const notifications: Translation<typeof english> = {
     defaultsEmpty: 'Si no elige ningún día, los plazos nuevos empiezan sin recordatorios.',
     quietTitle: 'Horas de silencio',
     quietToggle: 'Usar horas de silencio',
-    quietDescription: '¿Maneja de noche? Los recordatorios esperan a que despierte.',
+    quietDescription: 'Los recordatorios esperan a que usted despierte.',
     quietHourStart: 'Hora de inicio',
     quietHourEnd: 'Hora de fin',
     quietHint:
-      'Las horas de silencio se aplican a los recordatorios de plazos. Las alertas de la consulta diaria llegan temprano en la mañana; el modo No molestar de su teléfono puede silenciarlas.',
+      'Las horas de silencio no detienen las alertas de multas y licencias, que suelen llegar entre las 5:30 y las 7 a.m. El modo No molestar de su teléfono puede silenciarlas.',
   },
 };

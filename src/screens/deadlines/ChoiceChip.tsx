@@ -1,12 +1,15 @@
 import { selectionAsync } from 'expo-haptics';
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Icon, type IconName } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { DISABLED_OPACITY, radii, spacing, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import { useColors } from '../../hooks/useColors';
+
+/** Four chips of this width and their gaps fill a line. */
+const CHIP_WIDTH_PERCENT = 21;
 
 interface ChoiceChipProps {
   role: 'radio' | 'checkbox';
@@ -15,10 +18,9 @@ interface ChoiceChipProps {
   onPress: () => void;
   icon?: IconName;
   disabled?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
-/** One option of a wrapping row. The chips of each line grow to fill it. */
+/** One option of a wrapping row: three per line with `icon`, else four, and fewer in large text. */
 export function ChoiceChip({
   role,
   label,
@@ -26,9 +28,9 @@ export function ChoiceChip({
   onPress,
   icon,
   disabled,
-  style,
 }: ChoiceChipProps): ReactElement {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       role={role}
@@ -40,15 +42,20 @@ export function ChoiceChip({
       }}
       style={[
         styles.chip,
+        icon ? styles.tile : { flexBasis: `${CHIP_WIDTH_PERCENT * Math.max(1, fontScale)}%` },
         selected
           ? { backgroundColor: colors.primary, borderColor: colors.primary }
           : { backgroundColor: colors.surface, borderColor: colors.outline },
         disabled && styles.disabled,
-        style,
       ]}
     >
       {icon && <Icon name={icon} color={selected ? 'onPrimary' : 'primary'} />}
-      <Text variant="captionStrong" align="center" color={selected ? 'onPrimary' : 'onSurface'}>
+      <Text
+        variant="captionStrong"
+        align="center"
+        color={selected ? 'onPrimary' : 'onSurface'}
+        style={icon && styles.tileLabel}
+      >
         {label}
       </Text>
     </Touchable>
@@ -63,9 +70,12 @@ const styles = StyleSheet.create({
     gap: 2,
     maxWidth: '100%',
     minHeight: TOUCH_TARGET_SIZE,
-    padding: spacing.sm,
+    paddingVertical: spacing.xs,
     borderWidth: 1,
     borderRadius: radii.control,
   },
+  tile: { minWidth: '30%', paddingVertical: spacing.sm },
+  // Wider than every label, so that the tiles grow from one size and their columns align.
+  tileLabel: { minWidth: 84 },
   disabled: { opacity: DISABLED_OPACITY },
 });

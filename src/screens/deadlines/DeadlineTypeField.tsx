@@ -45,7 +45,6 @@ export function DeadlineTypeField({
             label={t(`deadlines.types.${type}.name`)}
             selected={type === field.value}
             onPress={() => selectType(type)}
-            style={styles.option}
           />
         ))}
       </Row>
@@ -55,5 +54,4 @@ export function DeadlineTypeField({
 
 const styles = StyleSheet.create({
   options: { marginBottom: spacing.xs },
-  option: { minWidth: '31%', paddingHorizontal: 0 },
 });

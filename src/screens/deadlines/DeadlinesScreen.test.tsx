@@ -11,15 +11,20 @@ import { listDeadlines } from '../../services/database/deadlines';
 
 setUpFixedDate();
 
-async function openWithGreenCabRecord(deadlines: Partial<Deadline>[] = []) {
+const greenCab = { vehicleClass: 'greenCab', expirationDate: '2027-08-19' } as const;
+
+async function openWithVehicleRecord(
+  overrides: Parameters<typeof buildVehicleRecord>[0],
+  deadlines: Partial<Deadline>[] = [],
+) {
   const services = await openDeadlines(deadlines, {
     profile: { plateNumber: 'T123456C', plateState: 'NY' },
   });
-  const vehicle = buildVehicleRecord({ vehicleClass: 'greenCab', expirationDate: '2027-08-19' });
+  const vehicle = buildVehicleRecord(overrides);
   await writeCheckResult(services.database, buildVehicleResult({ vehicle }));
   await restartApp(services);
   await openTab('Deadlines');
-  await screen.findByText('It expires Aug 19, 2027. File by Jul 20, 2027.');
+  await screen.findByText('From the public record');
   return services;
 }
 
@@ -58,10 +63,19 @@ describe('completion', () => {
   });
 
   test("accepting the offer adds a green cab's next inspection in 6 months", async () => {
-    await openWithGreenCabRecord([{ type: 'inspection', dueDate: '2027-01-19' }]);
+    await openWithVehicleRecord(greenCab, [{ type: 'inspection', dueDate: '2027-01-19' }]);
     fireEvent.press(screen.getByRole('checkbox'));
     await pressButton('Add the next one');
     expect(await screen.findByText('Fri, Jul 9')).toBeOnTheScreen();
+  });
+
+  test('Edit opens the next occurrence that was added from the form', async () => {
+    await openDeadlines([{ type: 'inspection', title: 'Camry' }]);
+    await pressButton(/Camry/);
+    await pressButton('Mark as done');
+    await pressButton('Add the next one');
+    await pressButton('Edit');
+    expect(await screen.findByRole('button', { name: 'Due date, May 9, 2027' })).toBeOnTheScreen();
   });
 
   test('declining the offer adds nothing', async () => {
@@ -91,19 +105,37 @@ describe('swipe to delete', () => {
 
 describe('suggestions', () => {
   test('a suggestion adds nothing by itself', async () => {
-    const { database } = await openWithGreenCabRecord();
+    const { database } = await openWithVehicleRecord(greenCab);
     expect(await listDeadlines(database)).toEqual([]);
   });
 
   test('one tap turns the suggestion into a deadline', async () => {
-    await openWithGreenCabRecord();
+    await openWithVehicleRecord(greenCab);
     await pressButton('Add Vehicle license renewal');
     expect(await screen.findByText('Tue, Jul 20')).toBeOnTheScreen();
     await waitFor(() => expect(screen.queryByText('No thanks')).not.toBeOnTheScreen());
   });
 
+  test('a medallion that expires on May 31 is due on April 30', async () => {
+    await openWithVehicleRecord({ vehicleClass: 'yellowCab', expirationDate: '2027-05-31' });
+    expect(screen.getByText(/Its owner should file by Apr 30, 2027/)).toBeOnTheScreen();
+  });
+
+  test('a renewal past its filing date says to file now', async () => {
+    await openWithVehicleRecord({ expirationDate: '2027-01-20' });
+    expect(screen.getByText(/was due Dec 21, 2026.+file it now/)).toBeOnTheScreen();
+  });
+
+  test('Undo restores a dismissed suggestion', async () => {
+    await openWithVehicleRecord(greenCab);
+    await pressButton('No thanks');
+    await waitFor(() => expect(screen.queryByText('No thanks')).not.toBeOnTheScreen());
+    await pressButton('Undo');
+    expect(await screen.findByText('Add your vehicle license renewal?')).toBeOnTheScreen();
+  });
+
   test('a dismissed suggestion disappears without adding a deadline', async () => {
-    const { database } = await openWithGreenCabRecord();
+    const { database } = await openWithVehicleRecord(greenCab);
     await pressButton('No thanks');
     await waitFor(() => expect(screen.queryByText('No thanks')).not.toBeOnTheScreen());
     expect(await listDeadlines(database)).toEqual([]);

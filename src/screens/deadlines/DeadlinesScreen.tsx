@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet } from 'react-native';
+import { SectionList, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
@@ -43,7 +43,9 @@ function DeadlineList({ deadlines }: { deadlines: Deadline[] }): ReactElement {
         stickySectionHeadersEnabled={false}
         contentContainerStyle={styles.content}
         renderSectionHeader={({ section }) => (
-          <SectionTitle>{t(`deadlines.sections.${section.key}`)}</SectionTitle>
+          <View style={styles.sectionHeader}>
+            <SectionTitle>{t(`deadlines.sections.${section.key}`)}</SectionTitle>
+          </View>
         )}
         renderItem={({ item: deadline }) => (
           <DeadlineRow
@@ -103,6 +105,8 @@ export function DeadlinesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { ...screenContentStyle, paddingBottom: ADD_BUTTON_CLEARANCE + spacing.screen },
+  // The list puts an empty cell, and so a second gap, before each section.
+  sectionHeader: { marginTop: -spacing.sm },
   stack: { gap: spacing.md },
   addButton: { position: 'absolute', right: spacing.screen, bottom: spacing.lg, maxWidth: '85%' },
 });

@@ -1,7 +1,6 @@
 import range from 'lodash/range';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
@@ -40,7 +39,6 @@ export function HourPickerDialog({
               onSelect(hour);
               onClose();
             }}
-            style={styles.option}
           />
         ))}
       </Row>
@@ -48,5 +46,3 @@ export function HourPickerDialog({
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ option: { flexBasis: '22%', paddingHorizontal: 0 } });

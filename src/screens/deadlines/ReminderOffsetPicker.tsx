@@ -39,7 +39,6 @@ export function ReminderOffsetPicker({
             }
             selected={value.includes(offsetDays)}
             onPress={() => toggleOffset(offsetDays)}
-            style={styles.option}
           />
         ))}
       </Row>
@@ -49,5 +48,4 @@ export function ReminderOffsetPicker({
 
 const styles = StyleSheet.create({
   options: { marginVertical: spacing.xs },
-  option: { minWidth: '22%', paddingHorizontal: 2 },
 });

@@ -8,10 +8,16 @@ import { Card } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { spacing, TOUCH_TARGET_SIZE } from '../../constants/theme';
+import type { CalendarDate } from '../../domain/calendarDate';
 import { getDrugTestWindowStart, type Suggestion } from '../../domain/deadlines/suggestions';
-import { useCreateDeadline, useDismissSuggestion } from '../../hooks/deadlines/useDeadlines';
+import {
+  useCreateDeadline,
+  useDismissSuggestion,
+  useRestoreSuggestion,
+} from '../../hooks/deadlines/useDeadlines';
 import { useSuggestions } from '../../hooks/deadlines/usePublicRecord';
 import { useReminderPreferences } from '../../hooks/deadlines/useReminderPreferences';
+import { useToday } from '../../hooks/useClock';
 import { useColors } from '../../hooks/useColors';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Formatters } from '../../i18n/formatters';
@@ -20,23 +26,18 @@ import { useDeadlineToast } from './useDeadlineToast';
 function describeSuggestion(
   t: TFunction,
   { formatDate }: Formatters,
-  suggestion: Suggestion,
+  { kind, dueDate, finalDate }: Suggestion,
+  today: CalendarDate,
 ): string {
-  const dueDate = formatDate(suggestion.dueDate);
-  switch (suggestion.kind) {
-    case 'drugTest':
-      return t('deadlines.suggestion.drugTest.detail', {
-        windowStart: formatDate(getDrugTestWindowStart(suggestion.dueDate)),
-        dueDate,
-      });
-    case 'application':
-      return t('deadlines.suggestion.application.detail', { dueDate });
-    default:
-      return t('deadlines.suggestion.renewalDetail', {
-        finalDate: formatDate(suggestion.finalDate),
-        dueDate,
-      });
-  }
+  const dates = {
+    windowStart: formatDate(getDrugTestWindowStart(dueDate)),
+    dueDate: formatDate(dueDate),
+    finalDate: formatDate(finalDate),
+  };
+  // Only a renewal is suggested after its due date.
+  return dueDate < today
+    ? t('deadlines.suggestion.lateRenewalDetail', dates)
+    : t(`deadlines.suggestion.${kind}.detail`, dates);
 }
 
 /** Offers one suggestion at a time, so that the user's own deadlines stay in view. */
@@ -44,17 +45,19 @@ export function SuggestionCard(): ReactElement | null {
   const { t } = useTranslation();
   const colors = useColors();
   const formatters = useFormatters();
+  const today = useToday();
   const showToast = useDeadlineToast();
   const suggestions = useSuggestions();
   const preferences = useReminderPreferences().data;
   const createDeadline = useCreateDeadline();
   const dismissSuggestion = useDismissSuggestion();
+  const restoreSuggestion = useRestoreSuggestion();
 
   const [suggestion] = suggestions;
   if (!suggestion || !preferences) return null;
   const { key, kind, type, dueDate } = suggestion;
   const title = t(`deadlines.suggestion.${kind}.title`);
-  const description = describeSuggestion(t, formatters, suggestion);
+  const description = describeSuggestion(t, formatters, suggestion, today);
   const addSuggestion = (): void =>
     createDeadline.mutate(
       {
@@ -68,10 +71,18 @@ export function SuggestionCard(): ReactElement | null {
       {
         onSuccess: () =>
           showToast({
-            message: t('deadlines.added', { title, date: formatters.formatDate(dueDate) }),
+            message: t('deadlines.added', { date: formatters.formatDate(dueDate) }),
           }),
       },
     );
+  const declineSuggestion = (): void =>
+    dismissSuggestion.mutate(key, {
+      onSuccess: () =>
+        showToast({
+          message: t('deadlines.suggestion.dismissed'),
+          action: { label: t('deadlines.undo'), onPress: () => restoreSuggestion.mutate(key) },
+        }),
+    });
 
   return (
     <Card style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
@@ -92,7 +103,7 @@ export function SuggestionCard(): ReactElement | null {
         <Button
           variant="text"
           label={t('deadlines.suggestion.dismiss')}
-          onPress={() => dismissSuggestion.mutate(key)}
+          onPress={declineSuggestion}
         />
       </Row>
     </Card>

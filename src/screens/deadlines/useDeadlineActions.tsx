@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Action } from '../../components/Button';
 import { ConfirmDialog } from '../../components/Dialog';
 import { toCalendarDate } from '../../domain/calendarDate';
 import type { Deadline, DeadlineInput } from '../../domain/deadlines/deadline';
@@ -26,6 +28,7 @@ interface DeadlineActions {
 /** The actions that the list and the form share. `onFinish` runs after the save and any dialog. */
 export function useDeadlineActions(onFinish?: () => void): DeadlineActions {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { formatDate } = useFormatters();
   const showToast = useDeadlineToast();
   const deadlines = useDeadlines().data ?? [];
@@ -38,13 +41,10 @@ export function useDeadlineActions(onFinish?: () => void): DeadlineActions {
     null,
   );
 
-  const finishAction = (message: string, onUndo?: () => void): void => {
+  const finishAction = (message: string, action?: Action): void => {
     setDeadlineToDelete(null);
     setOffer(null);
-    showToast({
-      message,
-      action: onUndo && { label: t('deadlines.completion.undo'), onPress: onUndo },
-    });
+    showToast({ message, action });
     onFinish?.();
   };
 
@@ -57,7 +57,10 @@ export function useDeadlineActions(onFinish?: () => void): DeadlineActions {
     );
 
   const finishCompletion = (deadline: Deadline): void =>
-    finishAction(t('deadlines.completion.completed'), () => reopenDeadline(deadline));
+    finishAction(t('deadlines.completion.completed'), {
+      label: t('deadlines.undo'),
+      onPress: () => reopenDeadline(deadline),
+    });
 
   const completeDeadline = (deadline: Deadline): void => {
     const now = new Date();
@@ -80,8 +83,11 @@ export function useDeadlineActions(onFinish?: () => void): DeadlineActions {
 
   const addNextOccurrence = (input: DeadlineInput): void =>
     createDeadline.mutate(input, {
-      onSuccess: () =>
-        finishAction(t('deadlines.added', { title: input.title, date: formatDate(input.dueDate) })),
+      onSuccess: (deadlineId) =>
+        finishAction(t('deadlines.added', { date: formatDate(input.dueDate) }), {
+          label: t('deadlines.next.edit'),
+          onPress: () => navigation.navigate('DeadlineForm', { deadlineId }),
+        }),
     });
 
   return {

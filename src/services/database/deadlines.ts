@@ -60,3 +60,12 @@ export async function markSuggestionHandled(
 ): Promise<void> {
   await database.runAsync('INSERT OR IGNORE INTO handled_suggestions VALUES (?)', [suggestionKey]);
 }
+
+export async function markSuggestionUnhandled(
+  database: SqlExecutor,
+  suggestionKey: string,
+): Promise<void> {
+  await database.runAsync('DELETE FROM handled_suggestions WHERE suggestion_key = ?', [
+    suggestionKey,
+  ]);
+}
