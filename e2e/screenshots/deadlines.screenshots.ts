@@ -74,6 +74,11 @@ test('Pro user', async ({ app, page, capture, t }) => {
   await app.runDevAction('Expire Pro');
   await expect(app.getText(t('notifications.settings.lockedTitle'))).toBeVisible();
   await capture('deadlines-reminder-settings-locked');
+
+  await app.pressButton(t('common.back'));
+  await app.openTab(t('common.tabs.Deadlines'));
+  await expect(app.getText(t('settings.lapse.title'))).toBeVisible();
+  await capture('deadlines-lapsed');
 });
 
 test('notifications off and a deleted deadline', async ({ app, capture, t }) => {

@@ -25,9 +25,8 @@ export const notifications = {
   },
   settings: {
     title: 'Reminders',
-    lockedTitle: 'Get reminded before each deadline',
-    lockedMessage:
-      'Rooflight Pro reminds you on the days you choose. Saving deadlines is always free.',
+    lockedTitle: 'Get deadline reminders',
+    lockedMessage: 'Rooflight Pro reminds you on the days you choose. Deadlines stay free.',
     deliveryTime: 'Reminder time',
     deliveryDefault: 'On each reminder day, in your phone’s time zone.',
     deliveryMoved: 'Moved to the end of your quiet hours.',

@@ -24,6 +24,12 @@ export const settings = {
         'Your license, vehicle and tickets are not checked in this mode, and you get no alerts about them. Choose Both to include them.',
     },
   },
+  lapse: {
+    title: 'Rooflight Pro has ended',
+    message: 'Daily checks, alerts and reminders have stopped. Your deadlines are still saved.',
+    renew: 'Renew Pro',
+    dismiss: 'Got it',
+  },
   supportDescription: 'Find answers or report a problem',
   version: 'Rooflight {{version}}',
   independence: 'Independent of TLC, every other agency and every rideshare company.',

@@ -30,7 +30,7 @@ export const notifications: Translation<typeof english> = {
   },
   settings: {
     title: 'Recordatorios',
-    lockedTitle: 'Reciba un recordatorio antes de cada plazo',
+    lockedTitle: 'Reciba recordatorios',
     lockedMessage:
       'Rooflight Pro le avisa los días que usted elija. Guardar plazos siempre es gratis.',
     deliveryTime: 'Hora de los recordatorios',

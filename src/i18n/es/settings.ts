@@ -27,6 +27,12 @@ export const settings: Translation<typeof english> = {
         'En este modo no se consultan su licencia, su vehículo ni sus multas, ni recibe sus alertas. Elija “Las dos cosas” para incluirlos.',
     },
   },
+  lapse: {
+    title: 'Rooflight Pro terminó',
+    message: 'Ya no hay consultas diarias, alertas ni recordatorios. Sus plazos siguen guardados.',
+    renew: 'Renovar Pro',
+    dismiss: 'Entendido',
+  },
   supportDescription: 'Vea respuestas o reporte un problema',
   version: 'Rooflight {{version}}',
   independence:

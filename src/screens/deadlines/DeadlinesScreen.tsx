@@ -16,6 +16,7 @@ import { useEntitlements } from '../../hooks/billing/useEntitlements';
 import { useDeadlines } from '../../hooks/deadlines/useDeadlines';
 import { useToday } from '../../hooks/useClock';
 import { useColors } from '../../hooks/useColors';
+import { LapseNotice } from '../settings/LapseNotice';
 import { DeadlineRow } from './DeadlineRow';
 import { EmptyDeadlines } from './EmptyDeadlines';
 import { NotificationBanner } from './NotificationBanner';
@@ -59,8 +60,11 @@ function DeadlineList({ deadlines }: { deadlines: Deadline[] }): ReactElement {
         ListHeaderComponentStyle={styles.stack}
         ListHeaderComponent={
           <>
+            <LapseNotice />
             {expectsReminders && <NotificationBanner />}
             {deadlines.length > 0 ? <SuggestionCard /> : <EmptyDeadlines />}
+            {/* Adds a bottom gap only when the header has content. */}
+            <View />
           </>
         }
         ListFooterComponentStyle={styles.stack}
@@ -106,7 +110,7 @@ export function DeadlinesScreen(): ReactElement {
 const styles = StyleSheet.create({
   content: { ...screenContentStyle, paddingBottom: ADD_BUTTON_CLEARANCE + spacing.screen },
   // The list puts an empty cell, and so a second gap, before each section.
-  sectionHeader: { marginTop: -spacing.sm },
+  sectionHeader: { marginTop: -spacing.md },
   stack: { gap: spacing.md },
   addButton: { position: 'absolute', right: spacing.screen, bottom: spacing.lg, maxWidth: '85%' },
 });

@@ -3,11 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { Column, Row } from '../../components/Layout';
+import { PromptCard } from '../../components/PromptCard';
 import { Text } from '../../components/Text';
-import { spacing, TOUCH_TARGET_SIZE } from '../../constants/theme';
 import type { CalendarDate } from '../../domain/calendarDate';
 import { getDrugTestWindowStart, type Suggestion } from '../../domain/deadlines/suggestions';
 import {
@@ -18,7 +15,6 @@ import {
 import { useSuggestions } from '../../hooks/deadlines/usePublicRecord';
 import { useReminderPreferences } from '../../hooks/deadlines/useReminderPreferences';
 import { useToday } from '../../hooks/useClock';
-import { useColors } from '../../hooks/useColors';
 import { useFormatters } from '../../hooks/useFormatters';
 import type { Formatters } from '../../i18n/formatters';
 import { useDeadlineToast } from './useDeadlineToast';
@@ -43,7 +39,6 @@ function describeSuggestion(
 /** Offers one suggestion at a time, so that the user's own deadlines stay in view. */
 export function SuggestionCard(): ReactElement | null {
   const { t } = useTranslation();
-  const colors = useColors();
   const formatters = useFormatters();
   const today = useToday();
   const showToast = useDeadlineToast();
@@ -85,32 +80,20 @@ export function SuggestionCard(): ReactElement | null {
     });
 
   return (
-    <Card style={[styles.card, { backgroundColor: colors.primaryContainer }]}>
-      <Column accessible>
-        <Text variant="caption" color="primary">
-          {t('deadlines.suggestion.source', { count: suggestions.length })}
-        </Text>
-        <Text variant="cardTitle">{t(`deadlines.suggestion.${kind}.question`)}</Text>
-        <Text color="onSurfaceVariant">{description}</Text>
-      </Column>
-      <Row wrap gap="lg">
-        <Button
-          label={t('deadlines.suggestion.add')}
-          accessibilityLabel={t('deadlines.suggestion.addLabel', { title })}
-          onPress={addSuggestion}
-          style={styles.addButton}
-        />
-        <Button
-          variant="text"
-          label={t('deadlines.suggestion.dismiss')}
-          onPress={declineSuggestion}
-        />
-      </Row>
-    </Card>
+    <PromptCard
+      tone="info"
+      acceptAction={{
+        label: t('deadlines.suggestion.add'),
+        accessibilityLabel: t('deadlines.suggestion.addLabel', { title }),
+        onPress: addSuggestion,
+      }}
+      dismissAction={{ label: t('deadlines.suggestion.dismiss'), onPress: declineSuggestion }}
+    >
+      <Text variant="caption" color="primary">
+        {t('deadlines.suggestion.source', { count: suggestions.length })}
+      </Text>
+      <Text variant="cardTitle">{t(`deadlines.suggestion.${kind}.question`)}</Text>
+      <Text color="onSurfaceVariant">{description}</Text>
+    </PromptCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { gap: spacing.md, borderWidth: 0 },
-  addButton: { minHeight: TOUCH_TARGET_SIZE, paddingHorizontal: spacing.xl },
-});
