@@ -23,14 +23,16 @@ test('purchase', async ({ app, capture, t }) => {
   await expect(app.getText(trialLabel)).toBeVisible();
   await capture('billing-pro-offer');
 
+  const store = t('billing.stores.appStore');
+  const toast = app.getText(t('billing.restore.nothingFound', { store }));
   await app.pressButton(t('billing.restore.action'));
-  await expect(app.getText(t('billing.restore.nothingFound.title'))).toBeVisible();
+  await expect(toast).toBeVisible();
   await capture('billing-nothing-to-restore');
-  await app.pressButton(t('common.done'));
+  await expect(toast).toBeHidden();
 
   await app.runDevAction('Purchases are refused');
   await app.pressButton(trialLabel);
-  await expect(app.getText(t('billing.failed.title'))).toBeVisible();
+  await app.getText(t('billing.failed.title')).scrollIntoViewIfNeeded();
   await capture('billing-failed');
 
   await app.runDevAction('Purchases stay pending');

@@ -6,6 +6,7 @@ import { radii, spacing } from '../constants/theme';
 import { ToastContext, type Toast } from './ToastContext';
 
 const TOAST_DURATION_MS = 5000;
+const READING_TIME_PER_CHARACTER_MS = 90;
 // A screen reader's user needs longer to reach the action.
 const ACTION_TOAST_DURATION_MS = 10_000;
 // Clears the tab bar and a screen's footer button.
@@ -26,7 +27,10 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
           key={toast.sequenceNumber}
           visible
           accessibilityLiveRegion="none"
-          duration={toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS}
+          duration={Math.max(
+            toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+            toast.message.length * READING_TIME_PER_CHARACTER_MS,
+          )}
           action={toast.action}
           onDismiss={() => setToast(null)}
           style={styles.snackbar}

@@ -1,4 +1,9 @@
-import { grantFeatures, isVerificationCurrent, type Verification } from './entitlements';
+import {
+  applyStoreState,
+  grantFeatures,
+  isVerificationCurrent,
+  type Verification,
+} from './entitlements';
 
 const now = new Date('2027-01-09T13:00:00Z');
 const verification: Verification = {
@@ -33,5 +38,33 @@ test('granting one feature keeps the other', () => {
   expect(grantFeatures(entitlements, ['examUnlock'])).toEqual({
     ...entitlements,
     examUnlock: true,
+  });
+});
+
+describe('without the server', () => {
+  const lapsedState = { ownedFeatures: [], isOnline: true, now: new Date('2027-02-12T12:01:00Z') };
+
+  test('Pro ends when the store omits it three days after its period', () => {
+    expect(applyStoreState(entitlements, lapsedState).monitorPro).toBe(false);
+  });
+
+  test.each([
+    ['the store lists it', { ownedFeatures: ['monitorPro' as const] }],
+    ['the phone is offline', { isOnline: false }],
+    ['its period ended at most three days ago', { now: new Date('2027-02-12T12:00:00Z') }],
+  ])('Pro stays while %s', (_description, changes) => {
+    expect(applyStoreState(entitlements, { ...lapsedState, ...changes }).monitorPro).toBe(true);
+  });
+
+  test('Pro stays while its period is unknown', () => {
+    expect(applyStoreState({ ...entitlements, expiresAt: null }, lapsedState).monitorPro).toBe(
+      true,
+    );
+  });
+
+  test('the exam unlock stays when Pro ends', () => {
+    expect(applyStoreState({ ...entitlements, examUnlock: true }, lapsedState).examUnlock).toBe(
+      true,
+    );
   });
 });

@@ -28,8 +28,15 @@ export interface Verification {
   receivedAt: Date;
 }
 
+interface StoreState {
+  ownedFeatures: PaidFeature[];
+  isOnline: boolean;
+  now: Date;
+}
+
 // Each verification consumes store API quota, and a driver opens the app many times a day.
 const VERIFICATION_LIFETIME_MS = 6 * 60 * 60 * 1000;
+const RENEWAL_GRACE_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;
 
 export function isVerificationCurrent(
   verification: Verification,
@@ -52,4 +59,19 @@ export function grantFeatures(entitlements: Entitlements, features: PaidFeature[
     monitorPro: entitlements.monitorPro || features.includes('monitorPro'),
     examUnlock: entitlements.examUnlock || features.includes('examUnlock'),
   };
+}
+
+/**
+ * Updates the cache from the phone's store while the server gives no answer. Pro ends only if the
+ * store omits it well after its last verified period. Offline, the store may not know of a renewal.
+ */
+export function applyStoreState(
+  cached: Entitlements,
+  { ownedFeatures, isOnline, now }: StoreState,
+): Entitlements {
+  const hasLapsed =
+    isOnline &&
+    cached.expiresAt !== null &&
+    now.getTime() - Date.parse(cached.expiresAt) > RENEWAL_GRACE_PERIOD_MS;
+  return grantFeatures({ ...cached, monitorPro: cached.monitorPro && !hasLapsed }, ownedFeatures);
 }

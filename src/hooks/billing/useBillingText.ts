@@ -19,8 +19,9 @@ export function useOwnedDescription(feature: PaidFeature): string {
   const now = useNow();
 
   if (feature === 'examUnlock') return t('billing.status.paidOnce');
-  // The date is unknown until the server has verified the purchase or its latest renewal.
-  if (!expiresAt || new Date(expiresAt) <= now) return t('billing.status.billedBy', { store });
+  // The date is unknown until the server has verified the purchase.
+  if (!expiresAt) return t('billing.status.billedBy', { store });
   const date = formatDate(expiresAt);
+  if (new Date(expiresAt) <= now) return t('billing.status.renewalUnconfirmed', { date });
   return t(trialActive ? 'billing.status.trialEnds' : 'billing.status.periodEnds', { date });
 }

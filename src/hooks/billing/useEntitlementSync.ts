@@ -1,4 +1,5 @@
 import {
+  onlineManager,
   useQuery,
   useQueryClient,
   type QueryClient,
@@ -9,6 +10,7 @@ import { useEffect } from 'react';
 import { RETRY_INTERVAL_MS } from '../../constants/sync';
 import { useServices } from '../../context/ServicesContext';
 import {
+  applyStoreState,
   grantFeatures,
   type Entitlements,
   type PaidFeature,
@@ -32,7 +34,7 @@ interface SyncResult {
 /** Reads the store, has the server verify its evidence, and saves the result in the cache. */
 function useSyncQueryOptions(): UseQueryOptions<SyncResult> {
   const { api, billing, storage } = useServices();
-  const { mutateAsync: saveGrant } = useUpdateStoredValue(storedEntitlements, grantFeatures);
+  const { mutateAsync: saveStoreState } = useUpdateStoredValue(storedEntitlements, applyStoreState);
   const { mutateAsync: saveEntitlements } = useUpdateStoredValue(
     storedEntitlements,
     (_cached, verified: Entitlements) => verified,
@@ -50,10 +52,9 @@ function useSyncQueryOptions(): UseQueryOptions<SyncResult> {
       const verification = await verifyEvidence(api, store.evidence, previous).catch(() => null);
       // A newer purchase or the deletion of all data aborts the sync, whose result is then stale.
       if (!signal.aborted) {
-        // Without the server, the store on this phone can add to the cache but not remove from it.
         await (verification
           ? saveEntitlements(verification.entitlements)
-          : saveGrant(store.ownedFeatures));
+          : saveStoreState({ ...store, isOnline: onlineManager.isOnline(), now: new Date() }));
       }
       return { store, verification, needsRetry: verification === null };
     },

@@ -8,7 +8,7 @@ export function useEntitlementsQuery(): UseQueryResult<Entitlements> {
   return useStoredValue(storedEntitlements);
 }
 
-/** Returns the cached entitlements. They never expire offline: only the server ends one. */
+/** Returns the cached entitlements. Only `useEntitlementSync` ends one, and never offline. */
 export function useEntitlements(): Entitlements {
   return useEntitlementsQuery().data ?? storedEntitlements.defaultValue;
 }

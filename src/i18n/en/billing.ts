@@ -2,8 +2,8 @@ export const billing = {
   title: 'Upgrade',
   soldSeparately: 'Sold separately',
   freeFeatures: 'Manual checks and saved deadlines stay free.',
-  terms: 'Terms',
-  privacy: 'Privacy',
+  terms: 'Terms of use',
+  privacy: 'Privacy policy',
   stores: { appStore: 'the App Store', googlePlay: 'Google Play' },
   monitorPro: {
     name: 'Rooflight Pro',
@@ -19,7 +19,7 @@ export const billing = {
     name: 'Exam unlock',
     summary: 'All questions, explanations and mock exams. Pay once.',
     benefits: {
-      questions: 'Every question, with explanations',
+      questions: '{{questionCount}} questions with explanations',
       mockExams: 'Timed 80-question mock exams',
       weakTopics: 'Weak-topic review and progress',
     },
@@ -37,7 +37,7 @@ export const billing = {
       period: 'per month',
       price: '{{price}} a month',
     },
-    yearlyWithSaving: 'Yearly · save {{percent}}%',
+    saving: 'Save {{percent}}%',
   },
   subscribe: 'Subscribe for {{price}}',
   startTrial: {
@@ -47,8 +47,8 @@ export const billing = {
     month_other: 'Start {{count}}-month free trial',
   },
   renewalTerms: {
-    regular: '{{price}}. Renews until you cancel.',
-    trial: 'Then {{price}}. Renews until you cancel.',
+    regular: 'Renews automatically at {{price}} until you cancel.',
+    trial: 'Then {{price}}. Renews automatically until you cancel.',
   },
   cancellationTerms: {
     regular: 'To avoid the next charge, cancel in {{store}} at least 24 hours before it renews.',
@@ -56,9 +56,11 @@ export const billing = {
   },
   unlock: 'Unlock for {{price}}',
   oneTimeTerms: 'One payment. Not a subscription.',
+  examDisclaimer: 'Study material only. It does not include the official exam or course.',
   status: {
     trialEnds: 'Your free trial ends {{date}}.',
     periodEnds: 'The current period ends {{date}}.',
+    renewalUnconfirmed: 'The last period ended {{date}}. We could not confirm a renewal yet.',
     billedBy: 'Billed through {{store}}.',
     paidOnce: 'Paid once. Nothing renews.',
   },
@@ -92,19 +94,11 @@ export const billing = {
   restore: {
     action: 'Restore purchases',
     restored: 'Your purchases are restored.',
-    nothingFound: {
-      title: 'Nothing to restore',
-      message:
-        'We found no active purchase. Check that you are signed in to {{store}} with the account that you paid with.',
-    },
-    rejected: {
-      title: 'A purchase could not be confirmed',
-      message: 'Do not buy it again. Try later, or report the problem from Settings.',
-    },
-    failed: {
-      title: 'Purchases could not be restored',
-      message: 'We could not reach {{store}}. Check your connection and try again.',
-    },
+    nothingFound:
+      'Nothing to restore. If you paid with another account, sign in to {{store}} with it.',
+    rejected:
+      'A purchase could not be confirmed. Do not buy it again: try later, or report the problem from Settings.',
+    failed: 'Purchases could not be restored. Check your connection to {{store}} and try again.',
   },
   notificationOffer: {
     message: 'Get a notification when a ticket or your license changes, and before each deadline.',

@@ -5,28 +5,28 @@ export const billing: Translation<typeof english> = {
   title: 'Planes',
   soldSeparately: 'Se vende por separado',
   freeFeatures: 'Las consultas manuales y los plazos guardados siguen siendo gratis.',
-  terms: 'Términos',
+  terms: 'Términos de uso',
   privacy: 'Privacidad',
   stores: { appStore: 'App Store', googlePlay: 'Google Play' },
   monitorPro: {
     name: 'Rooflight Pro',
     summary: 'Consultas diarias, alertas y recordatorios de plazos.',
     benefits: {
-      dailyChecks: 'Consulta de datos públicos cada mañana',
-      alerts: 'Alertas de multas y de su licencia',
-      reminders: 'Recordatorios antes de cada plazo',
+      dailyChecks: 'Consultas cada mañana',
+      alerts: 'Alertas de multas y licencia',
+      reminders: 'Recordatorios de sus plazos',
     },
     owned: 'Rooflight Pro está activo',
   },
   examUnlock: {
-    name: 'Examen completo',
+    name: 'Práctica completa',
     summary: 'Todas las preguntas, explicaciones y simulacros. Un solo pago.',
     benefits: {
-      questions: 'Todas las preguntas, con explicaciones',
+      questions: '{{questionCount}} preguntas con explicaciones',
       mockExams: 'Simulacros de 80 preguntas con tiempo',
-      weakTopics: 'Repaso de temas débiles y su progreso',
+      weakTopics: 'Temas débiles y progreso',
     },
-    owned: 'Ya tiene el examen completo',
+    owned: 'Ya tiene la práctica completa',
   },
   plans: {
     label: 'Plan',
@@ -40,7 +40,7 @@ export const billing: Translation<typeof english> = {
       period: 'al mes',
       price: '{{price}} al mes',
     },
-    yearlyWithSaving: 'Anual · -{{percent}}%',
+    saving: 'Ahorre {{percent}}%',
   },
   subscribe: 'Suscribirse por {{price}}',
   startTrial: {
@@ -50,20 +50,21 @@ export const billing: Translation<typeof english> = {
     month_other: 'Probar {{count}} meses gratis',
   },
   renewalTerms: {
-    regular: '{{price}}. Se renueva hasta que cancele.',
-    trial: 'Después, {{price}}. Se renueva hasta que cancele.',
+    regular: 'Se renueva automáticamente por {{price}} hasta que cancele.',
+    trial: 'Después, {{price}}. Se renueva automáticamente hasta que cancele.',
   },
   cancellationTerms: {
     regular:
       'Para evitar el próximo cobro, cancele en {{store}} al menos 24 horas antes de la renovación.',
-    trial:
-      'Para no pagar nada, cancele en {{store}} al menos 24 horas antes de que termine la prueba.',
+    trial: 'Para no pagar nada, cancele en {{store}} al menos 24 horas antes del fin de la prueba.',
   },
   unlock: 'Desbloquear por {{price}}',
   oneTimeTerms: 'Un solo pago. No es una suscripción.',
+  examDisclaimer: 'Es material de estudio. No incluye el examen ni el curso oficial.',
   status: {
     trialEnds: 'Su prueba gratis termina el {{date}}.',
     periodEnds: 'El período actual termina el {{date}}.',
+    renewalUnconfirmed: 'El último período terminó el {{date}}. Aún no confirmamos la renovación.',
     billedBy: 'Se cobra a través de {{store}}.',
     paidOnce: 'Pagó una sola vez. No se renueva.',
   },
@@ -97,19 +98,12 @@ export const billing: Translation<typeof english> = {
   restore: {
     action: 'Restaurar compras',
     restored: 'Sus compras se restauraron.',
-    nothingFound: {
-      title: 'No hay nada que restaurar',
-      message:
-        'No encontramos ninguna compra activa. Revise que haya iniciado sesión en {{store}} con la cuenta con la que pagó.',
-    },
-    rejected: {
-      title: 'No se pudo confirmar una compra',
-      message: 'No vuelva a comprar. Intente más tarde o reporte el problema desde Ajustes.',
-    },
-    failed: {
-      title: 'No se pudieron restaurar las compras',
-      message: 'No pudimos conectar con {{store}}. Revise su conexión e intente de nuevo.',
-    },
+    nothingFound:
+      'No hay nada que restaurar. Si pagó con otra cuenta, inicie sesión con ella en {{store}}.',
+    rejected:
+      'No se pudo confirmar una compra. No vuelva a comprar: intente más tarde o reporte el problema desde Ajustes.',
+    failed:
+      'No se pudieron restaurar las compras. Revise su conexión con {{store}} e intente de nuevo.',
   },
   notificationOffer: {
     message:

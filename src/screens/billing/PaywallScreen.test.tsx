@@ -6,6 +6,8 @@ import { openTab, pressButton, selectOption } from '../../../test/actions/contro
 import { createTestServices, type TestServices } from '../../../test/createTestServices';
 import { readCachedFeatures, seedStoreState } from '../../../test/factories/purchases';
 import { launchApp } from '../../../test/renderApp';
+import { seedStoredValue } from '../../../test/storageSeed';
+import { storedEntitlements } from '../../services/storage/storedEntitlements';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn().mockResolvedValue(true) }));
 
@@ -36,10 +38,18 @@ describe('offers', () => {
     expect(await screen.findByRole('heading', { name })).toBeVisible();
   });
 
+  test('the exam unlock states the size of the question bank', async () => {
+    await openPaywall('Exam unlock');
+
+    expect(await screen.findByText(/^\d+ questions with explanations$/)).toBeVisible();
+  });
+
   test('a trial states the later price and how to cancel', async () => {
     await openPaywall('Rooflight Pro');
 
-    expect(await screen.findByText('Then $39.99 a year. Renews until you cancel.')).toBeVisible();
+    expect(
+      await screen.findByText('Then $39.99 a year. Renews automatically until you cancel.'),
+    ).toBeVisible();
     expect(screen.getByText(/cancel in the App Store at least 24 hours before/)).toBeVisible();
   });
 
@@ -99,6 +109,35 @@ describe('offers', () => {
     await pressButton('Manage subscription');
 
     expect(openURL).toHaveBeenCalledWith('https://apps.apple.com/account/subscriptions');
+  });
+});
+
+describe('a subscription that expired long ago, with the server unreachable', () => {
+  function createLapsedServices() {
+    const services = createTestServices({
+      storage: seedStoredValue('app', storedEntitlements, {
+        ...storedEntitlements.defaultValue,
+        monitorPro: true,
+        expiresAt: '2020-03-04T17:00:00Z',
+      }),
+    });
+    services.memoryApi.fault = 'unreachable';
+    return services;
+  }
+
+  test('is offered again', async () => {
+    await openPaywall('Rooflight Pro', createLapsedServices());
+
+    expect(await screen.findByText(TRIAL_BUTTON)).toBeVisible();
+  });
+
+  test('is described as unconfirmed while the phone is offline', async () => {
+    const services = createLapsedServices();
+    services.networkStatus.setOnline(false);
+
+    await openPaywall('Rooflight Pro', services);
+
+    expect(await screen.findByText(/^The last period ended Mar 4, 2020/)).toBeVisible();
   });
 });
 

@@ -12,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
+import { questionBank } from '../../content/questionBank';
 import type { PaidFeature } from '../../domain/billing/entitlements';
 import { usePurchase } from '../../hooks/billing/useStore';
 import type { ScreenProps } from '../../navigation/routes';
@@ -22,7 +23,9 @@ import { RestoreButton } from './RestoreButton';
 
 function FeatureHero({ feature }: { feature: PaidFeature }): ReactElement {
   const { t } = useTranslation();
-  const benefits = Object.values<string>(t(`billing.${feature}.benefits`, { returnObjects: true }));
+  const benefits = Object.values<string>(
+    t(`billing.${feature}.benefits`, { returnObjects: true, questionCount: questionBank.length }),
+  );
   return (
     <HeroCard>
       <Column gap="sm">
@@ -101,5 +104,5 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
 const styles = StyleSheet.create({
   featureCard: { gap: spacing.md },
   footer: { flexGrow: 1 },
-  links: { maxWidth: '100%', paddingHorizontal: spacing.md },
+  links: { rowGap: 0, maxWidth: '100%', paddingHorizontal: spacing.md },
 });

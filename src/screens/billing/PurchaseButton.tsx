@@ -19,11 +19,12 @@ function describePurchase(
   productId: ProductId,
   { displayPrice, trial }: Product,
   store: string,
-): { label: string; paymentTerms: string; cancellationTerms?: string } {
+): { label: string; paymentTerms: string; footnote: string } {
   if (productId === 'examUnlock') {
     return {
       label: t('billing.unlock', { price: displayPrice }),
       paymentTerms: t('billing.oneTimeTerms'),
+      footnote: t('billing.examDisclaimer'),
     };
   }
   const price = t(`billing.plans.${productId}.price`, { price: displayPrice });
@@ -33,7 +34,7 @@ function describePurchase(
       ? t(`billing.startTrial.${trial.unit}`, { count: trial.count })
       : t('billing.subscribe', { price }),
     paymentTerms: t(`billing.renewalTerms.${offerKind}`, { price }),
-    cancellationTerms: t(`billing.cancellationTerms.${offerKind}`, { store }),
+    footnote: t(`billing.cancellationTerms.${offerKind}`, { store }),
   };
 }
 
@@ -45,15 +46,15 @@ export function PurchaseButton({
 }: PurchaseButtonProps): ReactElement {
   const { t } = useTranslation();
   const store = useStoreName();
-  const { label, paymentTerms, cancellationTerms } = describePurchase(t, productId, product, store);
+  const { label, paymentTerms, footnote } = describePurchase(t, productId, product, store);
   return (
     <Column gap="sm">
       <Button {...buttonProps} label={label} />
-      <Column>
-        <Text variant="caption" align="center">
+      <Column gap="xs">
+        <Text variant="captionStrong" align="center">
           {paymentTerms}
         </Text>
-        {cancellationTerms !== undefined && <Footnote>{cancellationTerms}</Footnote>}
+        <Footnote>{footnote}</Footnote>
       </Column>
     </Column>
   );

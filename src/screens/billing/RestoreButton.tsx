@@ -14,15 +14,7 @@ export function RestoreButton({ disabled }: { disabled?: boolean }): ReactElemen
 
   // No dialog: another modal can be open when the request ends, and iOS presents only one.
   const reportOutcome = (outcome: RestoreOutcome | 'failed'): void => {
-    if (outcome === 'restored') {
-      showToast({ message: t('billing.restore.restored') });
-    } else if (outcome !== 'cancelled') {
-      showToast({
-        message: `${t(`billing.restore.${outcome}.title`)}. ${t(`billing.restore.${outcome}.message`, { store })}`,
-        // An action extends the duration of the toast, and any action dismisses it.
-        action: { label: t('common.done'), onPress: () => undefined },
-      });
-    }
+    if (outcome !== 'cancelled') showToast({ message: t(`billing.restore.${outcome}`, { store }) });
   };
 
   return (
