@@ -1,19 +1,24 @@
+import type { TFunction } from 'i18next';
+
 import { addCalendarDays, toNewYorkDate } from '../../src/domain/calendarDate';
 import { answerQuestion } from '../actions/exam';
+import type { AppPage } from '../AppPage';
 import { expect, test } from '../fixtures';
+
+/** The screen scrolls to the feedback with an animation. */
+function waitForFeedback(app: AppPage, t: TFunction) {
+  return expect(app.getText(t('exam.question.source', { citation: '' }))).toBeInViewport();
+}
 
 test('free preview', async ({ app, page, capture, t }) => {
   await app.launch({ profile: { mode: 'candidate' } });
   await expect(app.getText(t('exam.home.noDate'))).toBeVisible();
   await capture('exam-home-free');
-  await app.pressButton(t('exam.home.setDate'));
-  await page.getByRole('button', { name: t('common.close'), exact: true }).hover();
-  await capture('exam-date-picker');
-  await app.pressExactButton(t('common.close'));
   await app.pressButton(t('exam.home.byTopic'));
   await capture('exam-topics-free');
   await app.pressButton(t('exam.categories.accessibility'));
   await answerQuestion(page, 'wrong');
+  await waitForFeedback(app, t);
   await capture('exam-practice-free');
   await app.pressButton(t('exam.practice.next'));
   await answerQuestion(page, 'correct');
@@ -37,9 +42,11 @@ test('first use of the unlock', async ({ app, page, capture, t }) => {
   for (const choice of ['wrong', 'correct', 'correct'] as const) {
     await answerQuestion(page, choice);
     await app.pressExactButton(t('exam.pager.next'));
+    await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
   }
   await answerQuestion(page, 'correct');
   await app.pressExactButton(t('exam.mock.flag'));
+  await expect(page.getByRole('button', { name: t('exam.mock.flagged') })).toBeVisible();
   await capture('exam-mock-question');
   await app.pressExactButton(t('exam.pager.next'));
   await app.pressExactButton(t('common.close'));
@@ -69,6 +76,10 @@ test('study in progress', async ({ app, page, capture, t }) => {
   await app.runRestartingDevAction('Add five mock results');
   await expect(app.getText(t('exam.home.accuracyBasis', { count: 400 }))).toBeVisible();
   await capture('exam-home');
+  await app.pressButton(t('exam.home.changeDate', { date: '' }));
+  await page.getByRole('button', { name: t('common.removeDate') }).hover();
+  await capture('exam-date-picker');
+  await app.pressExactButton(t('common.close'));
   await app.pressButton(t('exam.weakTopics.title'));
   await capture('exam-weak-topics');
   await app.pressExactButton(t('common.back'));
@@ -78,9 +89,11 @@ test('study in progress', async ({ app, page, capture, t }) => {
   await app.pressButton(t('exam.categories.geography'));
   await capture('exam-practice-question');
   await answerQuestion(page, 'wrong');
+  await waitForFeedback(app, t);
   await capture('exam-practice-wrong');
   await app.pressButton(t('exam.practice.next'));
   await answerQuestion(page, 'correct');
+  await waitForFeedback(app, t);
   await capture('exam-practice-correct');
   await app.pressExactButton(t('common.close'));
   await app.pressExactButton(t('common.back'));

@@ -10,6 +10,7 @@ import { COMPACT_MAX_FONT_SCALE, radii, spacing, typography } from '../constants
 import { parseCalendarDate, toCalendarDate, type CalendarDate } from '../domain/calendarDate';
 import { useColors } from '../hooks/useColors';
 import { useLanguage } from '../hooks/useFormatters';
+import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
 import { ModalOverlay } from './ModalOverlay';
@@ -27,6 +28,8 @@ interface DatePickerProps {
   value: CalendarDate | null;
   minimumDate?: CalendarDate;
   onSelect: (date: CalendarDate) => void;
+  /** Adds a button that removes an optional date. */
+  onClear?: () => void;
   onClose: () => void;
 }
 
@@ -36,6 +39,7 @@ export function DatePicker({
   value,
   minimumDate,
   onSelect,
+  onClear,
   onClose,
 }: DatePickerProps): ReactElement {
   const { t } = useTranslation();
@@ -79,6 +83,16 @@ export function DatePicker({
             />
           </ThemeProvider>
         </View>
+        {onClear && (
+          <Button
+            variant="text"
+            label={t('common.removeDate')}
+            onPress={() => {
+              onClear();
+              onClose();
+            }}
+          />
+        )}
       </View>
     </ModalOverlay>
   );

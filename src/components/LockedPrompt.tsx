@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { spacing } from '../constants/theme';
 import type { PaidFeature } from '../domain/billing/entitlements';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -37,7 +38,7 @@ export function LockedPrompt({
       <StateMessage icon="lock-closed-outline" title={title} message={message} action={action} />
     );
   return (
-    <Card>
+    <Card style={{ gap: spacing.md }}>
       <Row gap="md" align="flex-start">
         <IconTile icon="lock-closed-outline" />
         <Column fill>

@@ -35,4 +35,6 @@ export function ProgressBar({
   );
 }
 
-const styles = StyleSheet.create({ bar: { height: 8, borderRadius: radii.pill } });
+const styles = StyleSheet.create({
+  bar: { height: 8, overflow: 'hidden', borderRadius: radii.pill },
+});

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radii, spacing } from '../constants/theme';
@@ -63,6 +64,7 @@ export function Screen({
           ) : (
             <View style={styles.fill}>{children}</View>
           )}
+          {footer && <Divider />}
           {footer && <View style={screenFooterStyle}>{footer}</View>}
         </View>
       </View>

@@ -95,6 +95,7 @@ export const typography = {
   display: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 42 },
   heading: { fontFamily: fontFamilies.bold, fontSize: 22, lineHeight: 30 },
   question: { fontFamily: fontFamilies.semiBold, fontSize: 19, lineHeight: 28 },
+  questionCompact: { fontFamily: fontFamilies.semiBold, fontSize: 16, lineHeight: 23 },
   screenTitle: { fontFamily: fontFamilies.bold, fontSize: 18, lineHeight: 25 },
   section: { fontFamily: fontFamilies.bold, fontSize: 17, lineHeight: 24 },
   cardTitle: { fontFamily: fontFamilies.semiBold, fontSize: 15, lineHeight: 22 },

@@ -24,6 +24,6 @@ test('a submitted mock exam shows its score and category breakdown', async () =>
   await answerQuestion('correct');
   await submitMockExam();
   expect(screen.getByText('1/80')).toBeOnTheScreen();
-  expect(screen.getAllByRole('progressbar', { name: /, 1 of \d+/ })).toHaveLength(1);
-  expect(screen.getAllByRole('progressbar', { name: /, 0 of \d+/ })).toHaveLength(7);
+  expect(screen.getAllByRole('button', { name: /, 1 of \d+/ })).toHaveLength(1);
+  expect(screen.getAllByRole('button', { name: /, 0 of \d+/ })).toHaveLength(7);
 });

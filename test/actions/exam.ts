@@ -22,7 +22,7 @@ export async function answerQuestion(choice: 'correct' | 'wrong') {
 }
 
 export async function submitMockExam() {
-  await pressButton('All questions');
+  await pressButton(/All questions/);
   await pressButton('Submit exam');
   await pressButton('Submit and see results');
   await screen.findByText('Score by topic');

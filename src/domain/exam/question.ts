@@ -37,12 +37,9 @@ export function getOptionLetter(optionIndex: number): string {
   return 'ABCD'.charAt(optionIndex);
 }
 
-export function formatOption(question: Question, language: Language, optionIndex: number): string {
-  return `${getOptionLetter(optionIndex)}. ${question[language].options[optionIndex]}`;
-}
-
 /** Returns the text and the lettered options, without the answer key or the explanation. */
 export function formatQuestion(question: Question, language: Language): string {
   const { text, options } = question[language];
-  return [text, ...options.map((_, index) => formatOption(question, language, index))].join('\n');
+  const optionLines = options.map((option, index) => `${getOptionLetter(index)}. ${option}`);
+  return [text, ...optionLines].join('\n');
 }

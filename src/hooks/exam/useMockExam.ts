@@ -1,6 +1,6 @@
 import type { MutationStatus } from '@tanstack/react-query';
 import xor from 'lodash/xor';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { questionsById } from '../../content/questionBank';
 import { MOCK_DURATION_MS, type MockSession } from '../../domain/exam/mockSession';
@@ -14,27 +14,34 @@ interface MockExam {
   isTimeUp: boolean;
   submissionStatus: MutationStatus;
   getElapsedMs: () => number;
-  chooseOption: (optionIndex: number) => void;
-  toggleFlag: () => void;
-  openQuestion: (questionIndex: number) => void;
+  chooseOption: (optionIndex: number) => Promise<void>;
+  toggleFlag: () => Promise<void>;
+  openQuestion: (questionIndex: number) => Promise<void>;
   submitExam: () => void;
 }
 
-/** Runs a mock exam. Each change is saved at once, and the exam is submitted when time is up. */
+/**
+ * Runs a mock exam, and submits it when time is up. A change enters `session` only after its
+ * write, so the screen never shows an answer that is still waiting in the database's queue.
+ */
 export function useMockExam(initialSession: MockSession): MockExam {
   const [session, setSession] = useState(initialSession);
+  const [isTimeUp, setIsTimeUp] = useState(initialSession.elapsedMs >= MOCK_DURATION_MS);
+  // Includes the changes whose writes are pending.
+  const latestSessionRef = useRef(initialSession);
   const saveProgress = useSaveMockProgress();
   const submission = useSubmitMock();
   const getElapsedMs = useMockTimer(initialSession, () => {
-    const timedOutSession = { ...session, elapsedMs: MOCK_DURATION_MS };
-    setSession(timedOutSession);
-    submission.mutate(timedOutSession);
+    setIsTimeUp(true);
+    submission.mutate({ ...latestSessionRef.current, elapsedMs: MOCK_DURATION_MS });
   });
 
-  function updateSession(changes: Partial<MockSession>): void {
-    const nextSession = { ...session, ...changes, elapsedMs: getElapsedMs() };
+  async function updateSession(changes: Partial<MockSession>): Promise<void> {
+    const nextSession = { ...latestSessionRef.current, ...changes, elapsedMs: getElapsedMs() };
+    latestSessionRef.current = nextSession;
+    // A failure shows a toast. The change stays in memory, and the next write includes it.
+    await saveProgress.mutateAsync(nextSession).catch(() => undefined);
     setSession(nextSession);
-    saveProgress.mutate(nextSession);
   }
 
   // `removeMissingQuestions` leaves a valid index and only ids that are in the bank.
@@ -42,13 +49,16 @@ export function useMockExam(initialSession: MockSession): MockExam {
   return {
     session,
     question,
-    isTimeUp: session.elapsedMs >= MOCK_DURATION_MS,
+    isTimeUp,
     submissionStatus: submission.status,
     getElapsedMs,
     chooseOption: (optionIndex) =>
-      updateSession({ answers: { ...session.answers, [question.id]: optionIndex } }),
-    toggleFlag: () => updateSession({ flaggedIds: xor(session.flaggedIds, [question.id]) }),
+      updateSession({
+        answers: { ...latestSessionRef.current.answers, [question.id]: optionIndex },
+      }),
+    toggleFlag: () =>
+      updateSession({ flaggedIds: xor(latestSessionRef.current.flaggedIds, [question.id]) }),
     openQuestion: (currentIndex) => updateSession({ currentIndex }),
-    submitExam: () => submission.mutate({ ...session, elapsedMs: getElapsedMs() }),
+    submitExam: () => submission.mutate({ ...latestSessionRef.current, elapsedMs: getElapsedMs() }),
   };
 }

@@ -71,8 +71,8 @@ export function useStartMock(): UseMutationResult<void, Error, void> {
 }
 
 /**
- * Invalidates no query, since a read would delay the next save in the database's queue. The
- * checkpoints of `useMockTimer` refresh `useUnfinishedMock`.
+ * Invalidates no query, since a read would delay the next save in the database's queue.
+ * `useMockTimer` refreshes `useUnfinishedMock` when it pauses.
  */
 export function useSaveMockProgress(): UseMutationResult<void, Error, MockSession> {
   const { database } = useServices();

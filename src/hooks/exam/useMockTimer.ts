@@ -28,12 +28,9 @@ export function useMockTimer({ id, elapsedMs }: MockSession, onTimeUp: () => voi
 
   useEffect(() => {
     if (!isActive) return;
-    const saveCheckpoint = (): void => {
-      updateElapsedTime(database, id, getElapsedMs())
-        .then(() => queryClient.invalidateQueries({ queryKey: examQueryKeys.unfinishedMock }))
-        // The next checkpoint retries, and saving an answer reports a storage failure.
-        .catch(() => undefined);
-    };
+    // After a failure the next checkpoint retries, and saving an answer reports the error.
+    const saveCheckpoint = (): void =>
+      void updateElapsedTime(database, id, getElapsedMs()).catch(() => undefined);
     resumedAtRef.current = performance.now();
     const checkpointInterval = setInterval(saveCheckpoint, CHECKPOINT_INTERVAL_MS);
     const timeout = setTimeout(() => handleTimeUp(), MOCK_DURATION_MS - accumulatedMsRef.current);
@@ -43,6 +40,7 @@ export function useMockTimer({ id, elapsedMs }: MockSession, onTimeUp: () => voi
       accumulatedMsRef.current = getElapsedMs();
       resumedAtRef.current = null;
       saveCheckpoint();
+      void queryClient.invalidateQueries({ queryKey: examQueryKeys.unfinishedMock });
     };
   }, [database, getElapsedMs, id, isActive, queryClient]);
 

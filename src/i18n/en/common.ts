@@ -10,6 +10,7 @@ export const common = {
   loading: 'Loading',
   locked: 'Locked',
   chooseDate: 'Choose a date',
+  removeDate: 'Remove date',
   saveFailed: 'That change could not be saved. Check that your phone has free space and try again.',
   linkFailed: 'Your phone could not open {{address}}',
   loadFailed: {
@@ -27,6 +28,6 @@ export const common = {
     confirm: 'Discard',
     cancel: 'Keep editing',
   },
-  unlock: { monitorPro: 'See Rooflight Pro', examUnlock: 'See the exam unlock' },
+  unlock: { monitorPro: 'See Rooflight Pro', examUnlock: 'Unlock full practice' },
   tabs: { Monitor: 'Monitor', Deadlines: 'Deadlines', Exam: 'Exam', Settings: 'Settings' },
 } as const;

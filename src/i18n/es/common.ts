@@ -13,6 +13,7 @@ export const common: Translation<typeof english> = {
   loading: 'Cargando',
   locked: 'Bloqueado',
   chooseDate: 'Elija una fecha',
+  removeDate: 'Quitar la fecha',
   saveFailed:
     'No se pudo guardar el cambio. Revise que su teléfono tenga espacio e intente de nuevo.',
   linkFailed: 'Su teléfono no pudo abrir {{address}}',
@@ -31,6 +32,6 @@ export const common: Translation<typeof english> = {
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },
-  unlock: { monitorPro: 'Ver Rooflight Pro', examUnlock: 'Ver el examen completo' },
+  unlock: { monitorPro: 'Ver Rooflight Pro', examUnlock: 'Ver la práctica completa' },
   tabs: { Monitor: 'Monitor', Deadlines: 'Plazos', Exam: 'Examen', Settings: 'Ajustes' },
 };

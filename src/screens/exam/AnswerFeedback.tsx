@@ -10,7 +10,7 @@ import { Card } from '../../components/Card';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { spacing } from '../../constants/theme';
-import { formatOption, formatQuestion, type Question } from '../../domain/exam/question';
+import { formatQuestion, type Question } from '../../domain/exam/question';
 import type { Language } from '../../domain/profile';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 
@@ -52,7 +52,7 @@ export function AnswerFeedback({
     verdict !== 'correct' &&
     t('exam.question.correctAnswer', {
       lng: language,
-      option: formatOption(question, language, question.correctIndex),
+      option: question[language].options[question.correctIndex]!,
     });
   useAnnouncement(compact([title, correction]).join('. '));
 
@@ -84,7 +84,7 @@ export function AnswerFeedback({
         </Text>
         <Button
           variant="text"
-          icon="flag-outline"
+          icon="chatbubble-ellipses-outline"
           label={t('exam.question.report')}
           onPress={() =>
             navigation.navigate('SupportReport', {

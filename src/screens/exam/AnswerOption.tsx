@@ -15,6 +15,7 @@ import {
   type Tone,
 } from '../../constants/theme';
 import type { Language } from '../../domain/profile';
+import { useIsCompactWindow } from '../../hooks/exam/useIsCompactWindow';
 import { useColors } from '../../hooks/useColors';
 
 export type OptionState = 'idle' | 'selected' | 'correct' | 'wrong';
@@ -46,6 +47,7 @@ export function AnswerOption({
 }: AnswerOptionProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const isCompact = useIsCompactWindow();
   const { tone, icon } = optionAppearances[state];
   const { foreground, background } = tones[tone];
   const isIdle = state === 'idle';
@@ -65,8 +67,8 @@ export function AnswerOption({
         styles.option,
         {
           borderWidth,
-          paddingHorizontal: spacing.lg - borderWidth,
-          paddingVertical: spacing.md - borderWidth,
+          paddingHorizontal: (isCompact ? spacing.md : spacing.lg) - borderWidth,
+          paddingVertical: (isCompact ? spacing.sm : spacing.md) - borderWidth,
           borderColor: colors[isIdle ? 'outline' : foreground],
           backgroundColor: colors[isIdle ? 'surface' : background],
         },
@@ -86,7 +88,7 @@ export function AnswerOption({
           </Text>
         )}
       </View>
-      <Text variant="cardTitle" style={styles.text}>
+      <Text variant={isCompact ? 'body' : 'cardTitle'} style={styles.text}>
         {text}
       </Text>
     </Touchable>
@@ -98,7 +100,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    minHeight: 56,
     borderRadius: radii.card,
   },
   marker: {

@@ -1,12 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { StateMessage } from '../../components/StateMessage';
 import { StatusChip } from '../../components/StatusChip';
-import { spacing } from '../../constants/theme';
 import { questionsById } from '../../content/questionBank';
 import type { ScreenProps } from '../../navigation/routes';
 import { categoryIcons } from './categoryIcons';
@@ -44,8 +42,8 @@ export function AnswerReviewScreen({
           questionCount={answers.length}
           chosenIndex={answer.chosenIndex}
           footer={footer}
-          controls={
-            <Row wrap fill style={styles.chips}>
+          chips={
+            <Row wrap>
               <StatusChip
                 tone="info"
                 icon={categoryIcons[question.category]}
@@ -69,5 +67,3 @@ export function AnswerReviewScreen({
     </ExamUnlockGate>
   );
 }
-
-const styles = StyleSheet.create({ chips: { marginBottom: spacing.sm } });

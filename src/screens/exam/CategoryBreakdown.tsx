@@ -2,10 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SectionTitle } from '../../components/SectionTitle';
+import type { Category } from '../../domain/exam/question';
 import { calculateCategoryScores, type GradedAnswer } from '../../domain/exam/score';
 import { ScoreBar, ScoreBarGroup } from './ScoreBar';
 
-export function CategoryBreakdown({ answers }: { answers: GradedAnswer[] }): ReactElement {
+interface CategoryBreakdownProps {
+  answers: GradedAnswer[];
+  onSelect: (category: Category) => void;
+}
+
+export function CategoryBreakdown({ answers, onSelect }: CategoryBreakdownProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -17,6 +23,7 @@ export function CategoryBreakdown({ answers }: { answers: GradedAnswer[] }): Rea
             label={t(`exam.categories.${score.category}`)}
             value={t('exam.fraction', { part: score.correctCount, total: score.totalCount })}
             score={score}
+            onPress={() => onSelect(score.category)}
           />
         ))}
       </ScoreBarGroup>

@@ -55,6 +55,7 @@ function ExamDateButton({ examDate, today }: Pick<StudyState, 'examDate' | 'toda
           value={upcomingDate}
           minimumDate={today}
           onSelect={(selectedDate) => updateProfile.mutate({ examDate: selectedDate })}
+          onClear={examDate === null ? undefined : () => updateProfile.mutate({ examDate: null })}
           onClose={() => setIsPickerOpen(false)}
         />
       )}

@@ -34,7 +34,8 @@ test('the days left change at midnight while the app is open', async () => {
 
 test('the exam date can be removed', async () => {
   await renderApp({ profile: { mode: 'candidate', examDate: '2027-01-30' } });
-  await pressButton('Remove my exam date');
+  await pressButton(/^Change your exam date/);
+  await pressButton('Remove date');
   expect(await screen.findByRole('button', { name: 'Set your exam date' })).toBeOnTheScreen();
 });
 

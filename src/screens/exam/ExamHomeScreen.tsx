@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { Footnote } from '../../components/Footnote';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -16,7 +15,6 @@ import { useEntitlements } from '../../hooks/billing/useEntitlements';
 import { useStudyState } from '../../hooks/exam/useAttempts';
 import { useMockHistory } from '../../hooks/exam/useMockResults';
 import { useUnfinishedMock } from '../../hooks/exam/useMockSession';
-import { useUpdateProfile } from '../../hooks/useProfile';
 import { ExamHero } from './ExamHero';
 import { PreviewPrompt } from './ExamLock';
 import { ExamShortcuts } from './ExamShortcuts';
@@ -60,7 +58,6 @@ function ExamHomeContent({ state }: { state: StudyState }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { examUnlock } = useEntitlements();
-  const updateProfile = useUpdateProfile();
   const topics = calculateTopicProgress(state.questions, state.statistics);
   return (
     <>
@@ -90,13 +87,6 @@ function ExamHomeContent({ state }: { state: StudyState }): ReactElement {
         />
         {examUnlock && <MockHistoryRow />}
       </ListGroup>
-      {state.examDate !== null && (
-        <Button
-          variant="text"
-          label={t('exam.home.removeDate')}
-          onPress={() => updateProfile.mutate({ examDate: null })}
-        />
-      )}
       <Footnote>{t('exam.practiceOnly')}</Footnote>
     </>
   );

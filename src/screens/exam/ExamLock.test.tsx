@@ -12,7 +12,7 @@ const paidQuestions = questionBank.filter(({ previewFree }) => !previewFree).sli
 test.each([
   ['Practice', [/^Geography/], 'Next question'],
   ['MockInstructions', [/Mock Exam/], 'How it works'],
-  ['MockExam', [/Resume mock exam/], 'All questions'],
+  ['MockExam', [/Resume mock exam/], '1 of 5'],
   ['MockHistory', [/Mock history/], 'Your latest scores'],
   ['MockResult', [/Mock history/, /0 of 5 correct/], 'Score by topic'],
   ['AnswerReview', [/Mock history/, /0 of 5 correct/, /^Review/], 'Not quite'],
@@ -47,4 +47,22 @@ test('buying the unlock from a preview question returns to it with its explanati
   await pressButton('Unlock explanations');
   await pressButton(/^Unlock for/);
   expect(await screen.findByText(question.en.explanation)).toBeOnTheScreen();
+});
+
+test.each([
+  [/Mock Exam.*Locked/, 'How it works'],
+  [/Weak Topics.*Locked/, 'Not enough answers yet'],
+])('buying the unlock from %s opens that screen', async (buttonName, expectedText) => {
+  await renderApp(freeCandidate);
+  await pressButton(buttonName);
+  await pressButton(/^Unlock for/);
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('an unlock that arrives after the Paywall was closed opens no screen', async () => {
+  const { billing } = await renderApp(freeCandidate);
+  await pressButton(/Mock Exam.*Locked/);
+  await pressButton('Close');
+  await act(() => billing.grantProduct('examUnlock'));
+  expect(await screen.findByRole('button', { name: /Mock Exam.*80 questions/ })).toBeVisible();
 });

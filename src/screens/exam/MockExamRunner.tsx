@@ -9,6 +9,7 @@ import { StateMessage } from '../../components/StateMessage';
 import type { MockSession } from '../../domain/exam/mockSession';
 import { useMockExam } from '../../hooks/exam/useMockExam';
 import type { ScreenProps } from '../../navigation/routes';
+import { FlagButton } from './FlagButton';
 import { LeaveDialog, SubmitDialog } from './MockDialogs';
 import { MockTimer } from './MockTimer';
 import { PagerFooter } from './PagerFooter';
@@ -29,7 +30,6 @@ export function MockExamRunner({ initialSession, navigation }: MockExamRunnerPro
   const { session, question } = exam;
   const isSubmitted = exam.submissionStatus === 'success';
   const isSubmitting = exam.submissionStatus === 'pending' || isSubmitted;
-  const isFlagged = session.flaggedIds.includes(question.id);
   const timer = <MockTimer getElapsedMs={exam.getElapsedMs} />;
 
   usePreventRemove(!isSubmitted && !exam.isTimeUp, ({ data }) => {
@@ -73,10 +73,9 @@ export function MockExamRunner({ initialSession, navigation }: MockExamRunnerPro
       >
         <QuestionGrid
           session={session}
-          onOpenQuestion={(questionIndex) => {
-            exam.openQuestion(questionIndex);
-            setIsGridOpen(false);
-          }}
+          onOpenQuestion={(questionIndex) =>
+            void exam.openQuestion(questionIndex).then(() => setIsGridOpen(false))
+          }
         />
         {isConfirmingSubmit && (
           <SubmitDialog
@@ -102,32 +101,22 @@ export function MockExamRunner({ initialSession, navigation }: MockExamRunnerPro
         chosenIndex={session.answers[question.id] ?? null}
         onChoose={(optionIndex) => {
           void selectionAsync();
-          exam.chooseOption(optionIndex);
+          void exam.chooseOption(optionIndex);
         }}
         timer={timer}
-        controls={
-          <>
-            <Button
-              variant="text"
-              icon="grid-outline"
-              label={t('exam.mock.grid.open')}
-              onPress={() => setIsGridOpen(true)}
-            />
-            <Button
-              variant="text"
-              icon={isFlagged ? 'flag' : 'flag-outline'}
-              label={t(isFlagged ? 'exam.mock.flagged' : 'exam.mock.flag')}
-              onPress={exam.toggleFlag}
-            />
-          </>
-        }
+        onOpenGrid={() => setIsGridOpen(true)}
         footer={
           <PagerFooter
             index={session.currentIndex}
             count={session.questionIds.length}
-            onChangeIndex={exam.openQuestion}
+            onChangeIndex={(questionIndex) => void exam.openQuestion(questionIndex)}
             finalAction={{ label: t('exam.mock.finish'), onPress: () => setIsGridOpen(true) }}
-          />
+          >
+            <FlagButton
+              isFlagged={session.flaggedIds.includes(question.id)}
+              onPress={() => void exam.toggleFlag()}
+            />
+          </PagerFooter>
         }
       />
       {blockedAction && (

@@ -4,7 +4,7 @@ import { subHours } from 'date-fns/subHours';
 import { BackHandler } from 'react-native';
 
 import { seedMockSession } from '../../../dev/sampleExamProgress';
-import { pressButton } from '../../../test/actions/controls';
+import { pressButton, selectOption } from '../../../test/actions/controls';
 import {
   answerQuestion,
   findDisplayedQuestion,
@@ -59,6 +59,7 @@ test('a restarted app resumes on the same question with its answer and flag', as
   await pressButton('Next');
   const question = await answerQuestion('correct');
   await pressButton('Flag');
+  await screen.findByRole('button', { name: 'Flagged' });
   await restartApp(services);
   await pressButton('Resume mock exam');
   expect(await findDisplayedQuestion()).toBe(questions[1]);
@@ -66,9 +67,52 @@ test('a restarted app resumes on the same question with its answer and flag', as
   expect(screen.getByRole('button', { name: 'Flagged' })).toBeOnTheScreen();
 });
 
+describe('while the database is busy', () => {
+  let releaseDatabase: () => void;
+
+  beforeEach(async () => {
+    const { database } = await resumeSession();
+    const release = new Promise<void>((resolve) => (releaseDatabase = resolve));
+    void database.runTransaction(() => release);
+    await selectOption(/^B\./);
+  });
+
+  test('an answer is not shown before it is written', async () => {
+    expect(screen.queryByRole('radio', { checked: true })).toBeNull();
+    releaseDatabase();
+    expect(await screen.findByRole('radio', { checked: true })).toHaveAccessibleName(/^B\./);
+  });
+
+  test('a later change keeps an answer whose write is pending', async () => {
+    await pressButton('Flag');
+    releaseDatabase();
+    await screen.findByRole('button', { name: 'Flagged' });
+    expect(screen.getByRole('radio', { name: /^B\./ })).toBeChecked();
+  });
+});
+
+test('an answer whose write failed is saved with the next change', async () => {
+  const services = await resumeSession();
+  jest.spyOn(services.database, 'runAsync').mockRejectedValueOnce(new Error('Write failed.'));
+  await answerQuestion('correct');
+  await screen.findByText(/could not be saved/);
+  await pressButton('Next');
+  await screen.findByText('2 of 4');
+  await restartApp(services);
+  expect(await screen.findByText(/^1 of 4 answered/)).toBeOnTheScreen();
+});
+
+test('Exam Home shows the progress of an exam that was just left', async () => {
+  await resumeSession();
+  await answerQuestion('correct');
+  await pressButton('Close');
+  await pressButton('Save and leave');
+  expect(await screen.findByText(/^1 of 4 answered/)).toBeOnTheScreen();
+});
+
 test('the grid opens a flagged question', async () => {
   await resumeSession({ flaggedIds: [questions[2]!.id] });
-  await pressButton('All questions');
+  await pressButton(/All questions/);
   await pressButton('Question 3, unanswered, flagged');
   expect(await findDisplayedQuestion()).toBe(questions[2]);
 });
@@ -83,7 +127,7 @@ test('the confirmation counts the unanswered questions', async () => {
 
 test('going back from the grid returns to the question', async () => {
   await resumeSession({ currentIndex: 1 });
-  await pressButton('All questions');
+  await pressButton(/All questions/);
   await pressButton('Back');
   expect(await findDisplayedQuestion()).toBe(questions[1]);
 });

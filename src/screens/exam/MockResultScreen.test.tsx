@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { seedMockResult } from '../../../dev/sampleExamProgress';
 import { pressButton } from '../../../test/actions/controls';
-import { unlockedCandidate } from '../../../test/actions/exam';
+import { findDisplayedQuestion, unlockedCandidate } from '../../../test/actions/exam';
 import { createTestServices } from '../../../test/createTestServices';
 import { buildQuestions } from '../../../test/factories/exam';
 import { launchApp } from '../../../test/renderApp';
@@ -58,4 +58,10 @@ test('the history chart is described with its scores and the passing mark', asyn
 test('readiness advice says that no score guarantees a pass', async () => {
   await openHistory(80);
   expect(await screen.findByText(/^No practice score guarantees a pass/)).toBeOnTheScreen();
+});
+
+test('a topic of the breakdown opens practice in that topic', async () => {
+  await openResult(56);
+  await pressButton(/^Driver conduct/);
+  expect((await findDisplayedQuestion()).category).toBe('driverConduct');
 });

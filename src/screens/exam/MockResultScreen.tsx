@@ -1,9 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import compact from 'lodash/compact';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { MetricStrip } from '../../components/MetricStrip';
 import { QueryFallback } from '../../components/QueryFallback';
 import { Screen } from '../../components/Screen';
@@ -18,10 +18,12 @@ import {
 import { useMockResult } from '../../hooks/exam/useMockResults';
 import type { ScreenProps } from '../../navigation/routes';
 import { CategoryBreakdown } from './CategoryBreakdown';
+import { ScoreFooter } from './ScoreFooter';
 import { ScoreHeadline } from './ScoreHeadline';
 
 function ResultDetails({ result }: { result: MockResult }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const score = calculateScore(result.answers);
   const isPassing = isPassingScore(score);
   const missingAnswerCount = getPassingCount(score.totalCount) - score.correctCount;
@@ -48,7 +50,10 @@ function ResultDetails({ result }: { result: MockResult }): ReactElement {
           },
         ]}
       />
-      <CategoryBreakdown answers={result.answers} />
+      <CategoryBreakdown
+        answers={result.answers}
+        onSelect={(category) => navigation.navigate('Practice', { category })}
+      />
     </>
   );
 }
@@ -58,27 +63,15 @@ export function MockResultScreen({ route, navigation }: ScreenProps<'MockResult'
   const resultQuery = useMockResult(route.params.sessionId);
   const result = resultQuery.data;
   const wrongAnswers = result?.answers.filter((answer) => !answer.isCorrect) ?? [];
+  const reviewAction = {
+    label: t('exam.results.review', { count: wrongAnswers.length }),
+    onPress: () => navigation.navigate('AnswerReview', { answers: wrongAnswers, initialIndex: 0 }),
+  };
   return (
     <Screen
       kind="modal"
       title={t('exam.results.title')}
-      footer={
-        <>
-          {wrongAnswers.length > 0 && (
-            <Button
-              label={t('exam.results.review', { count: wrongAnswers.length })}
-              onPress={() =>
-                navigation.navigate('AnswerReview', { answers: wrongAnswers, initialIndex: 0 })
-              }
-            />
-          )}
-          <Button
-            variant="secondary"
-            label={t('common.done')}
-            onPress={() => navigation.goBack()}
-          />
-        </>
-      }
+      footer={<ScoreFooter action={wrongAnswers.length > 0 ? reviewAction : undefined} />}
     >
       {result ? <ResultDetails result={result} /> : <QueryFallback queries={[resultQuery]} />}
     </Screen>

@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, type Action } from '../../components/Button';
 import { Row } from '../../components/Layout';
+import { spacing } from '../../constants/theme';
 
-interface PagerFooterProps {
+interface PagerFooterProps extends PropsWithChildren {
   index: number;
   count: number;
   onChangeIndex: (index: number) => void;
@@ -13,11 +14,13 @@ interface PagerFooterProps {
   finalAction: Action;
 }
 
+/** Previous and Next, with `children` between them. */
 export function PagerFooter({
   index,
   count,
   onChangeIndex,
   finalAction,
+  children,
 }: PagerFooterProps): ReactElement {
   const { t } = useTranslation();
   const nextAction = { label: t('exam.pager.next'), onPress: () => onChangeIndex(index + 1) };
@@ -30,10 +33,11 @@ export function PagerFooter({
         onPress={() => onChangeIndex(index - 1)}
         style={styles.button}
       />
+      {children}
       <Button {...(index < count - 1 ? nextAction : finalAction)} style={styles.button} />
     </Row>
   );
 }
 
-// The buttons share the row equally, and stack when large text makes one wider than half of it.
-const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '48.5%' } });
+// The buttons size to their labels, so the row wraps when large text leaves no room.
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: spacing.sm } });

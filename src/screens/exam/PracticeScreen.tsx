@@ -18,10 +18,10 @@ import { QuestionScreen } from './QuestionScreen';
 interface PracticeSessionProps {
   state: StudyState;
   category: Category | null;
-  onContinue: () => void;
+  onStartSet: (category: Category | null) => void;
 }
 
-function PracticeSession({ state, category, onContinue }: PracticeSessionProps): ReactElement {
+function PracticeSession({ state, category, onStartSet }: PracticeSessionProps): ReactElement {
   const { t } = useTranslation();
   const saveAnswer = useSavePracticeAnswer();
   const [questions] = useState(() => buildPracticeSet(state, category, shuffle));
@@ -57,7 +57,7 @@ function PracticeSession({ state, category, onContinue }: PracticeSessionProps):
           }
         />
       ) : (
-        <PracticeSummary answers={answers} onContinue={onContinue} />
+        <PracticeSummary answers={answers} category={category} onStartSet={onStartSet} />
       )}
     </ExamUnlockGate>
   );
@@ -77,7 +77,7 @@ export function PracticeScreen({ route, navigation }: ScreenProps<'Practice'>): 
     <PracticeSession
       state={studyQuery.data}
       category={route.params.category}
-      onContinue={() => navigation.replace('Practice', route.params)}
+      onStartSet={(category) => navigation.replace('Practice', { category })}
     />
   );
 }

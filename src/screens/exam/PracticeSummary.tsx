@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Column, Row } from '../../components/Layout';
@@ -10,10 +9,12 @@ import { Screen } from '../../components/Screen';
 import { SectionTitle } from '../../components/SectionTitle';
 import { Text } from '../../components/Text';
 import { questionsById } from '../../content/questionBank';
+import type { Category } from '../../domain/exam/question';
 import { calculateScore, isPassingScore, type GradedAnswer } from '../../domain/exam/score';
 import { useQuestionLanguage } from '../../hooks/exam/useQuestionLanguage';
 import { CategoryBreakdown } from './CategoryBreakdown';
 import { PreviewPrompt } from './ExamLock';
+import { ScoreFooter } from './ScoreFooter';
 import { ScoreHeadline } from './ScoreHeadline';
 
 function MissedQuestions({ answers }: { answers: GradedAnswer[] }): ReactElement {
@@ -48,12 +49,17 @@ function MissedQuestions({ answers }: { answers: GradedAnswer[] }): ReactElement
 
 interface PracticeSummaryProps {
   answers: GradedAnswer[];
-  onContinue: () => void;
+  /** Null for today's set. */
+  category: Category | null;
+  onStartSet: (category: Category | null) => void;
 }
 
-export function PracticeSummary({ answers, onContinue }: PracticeSummaryProps): ReactElement {
+export function PracticeSummary({
+  answers,
+  category,
+  onStartSet,
+}: PracticeSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const score = calculateScore(answers);
   const categoryCount = new Set(answers.map((answer) => answer.category)).size;
   const wrongAnswers = answers.filter((answer) => !answer.isCorrect);
@@ -62,14 +68,9 @@ export function PracticeSummary({ answers, onContinue }: PracticeSummaryProps): 
       kind="modal"
       title={t('exam.summary.title')}
       footer={
-        <>
-          <Button label={t('exam.practice.more')} onPress={onContinue} />
-          <Button
-            variant="secondary"
-            label={t('common.done')}
-            onPress={() => navigation.goBack()}
-          />
-        </>
+        <ScoreFooter
+          action={{ label: t('exam.practice.more'), onPress: () => onStartSet(category) }}
+        />
       }
     >
       <ScoreHeadline
@@ -78,7 +79,7 @@ export function PracticeSummary({ answers, onContinue }: PracticeSummaryProps): 
         caption={t('exam.summary.score', { part: score.correctCount, total: score.totalCount })}
       />
       {wrongAnswers.length > 0 && <MissedQuestions answers={wrongAnswers} />}
-      {categoryCount > 1 && <CategoryBreakdown answers={answers} />}
+      {categoryCount > 1 && <CategoryBreakdown answers={answers} onSelect={onStartSet} />}
       <PreviewPrompt />
     </Screen>
   );

@@ -90,13 +90,14 @@ interface QuestionGridProps {
 export function QuestionGrid({ session, onOpenQuestion }: QuestionGridProps): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
-  const gridWidth = useWindowDimensions().width - 2 * (spacing.screen - CELL_PADDING);
-  const columnCount = Math.min(Math.floor(gridWidth / TOUCH_TARGET_SIZE), MAX_COLUMN_COUNT);
+  const availableWidth = useWindowDimensions().width - 2 * (spacing.screen - CELL_PADDING);
+  const columnCount = Math.min(Math.floor(availableWidth / TOUCH_TARGET_SIZE), MAX_COLUMN_COUNT);
+  const cellWidth = Math.floor(availableWidth / columnCount);
   const { questionIds, answers, flaggedIds, currentIndex } = session;
   const answeredCount = countAnswered(session);
   return (
     <>
-      <Row wrap justify="space-between">
+      <Row wrap gap="lg" justify="center" style={styles.legend}>
         <Row gap="xs">
           <View style={[styles.swatch, getCellColors(colors, true)]} />
           <Text variant="caption">
@@ -116,12 +117,12 @@ export function QuestionGrid({ session, onOpenQuestion }: QuestionGridProps): Re
           </Text>
         </Row>
       </Row>
-      <Row wrap gap="none" style={styles.grid}>
+      <Row wrap gap="none" style={[styles.grid, { width: cellWidth * columnCount }]}>
         {questionIds.map((questionId, questionIndex) => (
           <GridCell
             key={questionId}
             questionNumber={questionIndex + 1}
-            width={Math.floor(gridWidth / columnCount)}
+            width={cellWidth}
             isAnswered={questionId in answers}
             isFlagged={flaggedIds.includes(questionId)}
             isCurrent={questionIndex === currentIndex}
@@ -134,7 +135,8 @@ export function QuestionGrid({ session, onOpenQuestion }: QuestionGridProps): Re
 }
 
 const styles = StyleSheet.create({
-  grid: { marginHorizontal: -CELL_PADDING },
+  legend: { rowGap: spacing.xs },
+  grid: { alignSelf: 'center' },
   cell: { height: 48, padding: CELL_PADDING },
   cellContent: {
     flex: 1,

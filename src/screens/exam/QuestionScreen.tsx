@@ -1,14 +1,14 @@
 import compact from 'lodash/compact';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 
-import { Column, Row } from '../../components/Layout';
+import { Column } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { spacing } from '../../constants/theme';
 import { formatQuestion, getOptionLetter, type Question } from '../../domain/exam/question';
 import { useEntitlements } from '../../hooks/billing/useEntitlements';
+import { useIsCompactWindow } from '../../hooks/exam/useIsCompactWindow';
 import { useQuestionLanguage } from '../../hooks/exam/useQuestionLanguage';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AnswerFeedback } from './AnswerFeedback';
@@ -29,10 +29,11 @@ interface QuestionScreenProps {
   chosenIndex: number | null;
   onChoose?: (optionIndex: number) => void;
   footer: ReactNode;
-  /** Takes the header position of the read-aloud button, which then follows `controls`. */
+  /** Takes the header position of the read-aloud button, which then moves to the toolbar. */
   timer?: ReactNode;
+  onOpenGrid?: () => void;
   /** A row above the question. */
-  controls?: ReactNode;
+  chips?: ReactNode;
 }
 
 /** The screen of one question, shared by practice, mock exams and review. */
@@ -46,11 +47,13 @@ export function QuestionScreen({
   onChoose,
   footer,
   timer,
-  controls,
+  onOpenGrid,
+  chips,
 }: QuestionScreenProps): ReactElement {
   const { t } = useTranslation();
   const { examUnlock } = useEntitlements();
   const [language, setLanguage] = useQuestionLanguage();
+  const isCompact = useIsCompactWindow();
   const scrollViewRef = useRef<ScrollView>(null);
   const scrolledQuestionIdRef = useRef<string | null>(null);
   const { text, options } = question[language];
@@ -87,22 +90,19 @@ export function QuestionScreen({
       footer={footer}
       scrollViewRef={scrollViewRef}
     >
-      <Column style={styles.toolbars}>
-        <QuestionToolbar
-          questionIndex={questionIndex}
-          questionCount={questionCount}
-          language={language}
-          onChangeLanguage={setLanguage}
-        />
-        <Row wrap gap="none" justify="space-between">
-          {controls}
-          {timer && readAloudButton}
-        </Row>
-      </Column>
+      <QuestionToolbar
+        questionIndex={questionIndex}
+        questionCount={questionCount}
+        language={language}
+        onChangeLanguage={setLanguage}
+        onOpenGrid={onOpenGrid}
+      >
+        {timer && readAloudButton}
+      </QuestionToolbar>
+      {chips}
       <Text
         testID="question-text"
-        variant="question"
-        style={styles.text}
+        variant={isCompact ? 'questionCompact' : 'question'}
         accessibilityLanguage={language}
       >
         {text}
@@ -133,9 +133,3 @@ export function QuestionScreen({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { marginBottom: spacing.xs },
-  // The touch targets of the toolbars are taller than their content.
-  toolbars: { marginTop: -spacing.md, marginBottom: -spacing.sm },
-});
