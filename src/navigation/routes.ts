@@ -25,7 +25,8 @@ export type MainParamList = MonitorParamList &
     Tabs: NavigatorScreenParams<TabParamList> | undefined;
     /** With `pushedAlertId`, the inbox opens that alert once it is on the phone. */
     Alerts: { pushedAlertId?: string } | undefined;
-    Paywall: { feature: PaidFeature };
+    /** `nextRouteName` replaces the Paywall once `feature` is unlocked. The default is to go back. */
+    Paywall: { feature: PaidFeature; nextRouteName?: 'MockInstructions' | 'WeakTopics' };
     SupportReport: ReportSubject;
   };
 

@@ -61,6 +61,11 @@ export function grantFeatures(entitlements: Entitlements, features: PaidFeature[
   };
 }
 
+/** Replaces the cache. `expiresAt` outlives a lapse, and then identifies a former subscriber. */
+export function applyServerState(cached: Entitlements, verified: Entitlements): Entitlements {
+  return { ...verified, expiresAt: verified.expiresAt ?? cached.expiresAt };
+}
+
 /**
  * Updates the cache from the phone's store while the server gives no answer. Pro ends only if the
  * store omits it well after its last verified period. Offline, the store may not know of a renewal.

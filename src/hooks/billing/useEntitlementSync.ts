@@ -10,9 +10,9 @@ import { useEffect } from 'react';
 import { RETRY_INTERVAL_MS } from '../../constants/sync';
 import { useServices } from '../../context/ServicesContext';
 import {
+  applyServerState,
   applyStoreState,
   grantFeatures,
-  type Entitlements,
   type PaidFeature,
   type StoreEntitlements,
   type Verification,
@@ -37,7 +37,7 @@ function useSyncQueryOptions(): UseQueryOptions<SyncResult> {
   const { mutateAsync: saveStoreState } = useUpdateStoredValue(storedEntitlements, applyStoreState);
   const { mutateAsync: saveEntitlements } = useUpdateStoredValue(
     storedEntitlements,
-    (_cached, verified: Entitlements) => verified,
+    applyServerState,
   );
 
   return {

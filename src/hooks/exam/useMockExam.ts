@@ -39,8 +39,8 @@ export function useMockExam(initialSession: MockSession): MockExam {
   async function updateSession(changes: Partial<MockSession>): Promise<void> {
     const nextSession = { ...latestSessionRef.current, ...changes, elapsedMs: getElapsedMs() };
     latestSessionRef.current = nextSession;
-    // A failure shows a toast. The change stays in memory, and the next write includes it.
-    await saveProgress.mutateAsync(nextSession).catch(() => undefined);
+    // After a failure the change stays in memory, and the next write includes it.
+    await saveProgress(nextSession);
     setSession(nextSession);
   }
 

@@ -6,9 +6,11 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import shuffle from 'lodash/shuffle';
+import { useTranslation } from 'react-i18next';
 
 import { questionBank, questionsById } from '../../content/questionBank';
 import { useServices } from '../../context/ServicesContext';
+import { useToast } from '../../context/ToastContext';
 import { drawMockQuestions } from '../../domain/exam/mockDraw';
 import {
   createMockSession,
@@ -71,12 +73,17 @@ export function useStartMock(): UseMutationResult<void, Error, void> {
 }
 
 /**
- * Invalidates no query, since a read would delay the next save in the database's queue.
- * `useMockTimer` refreshes `useUnfinishedMock` when it pauses.
+ * Returns a function that saves a session and shows a toast on failure. The screen waits for it,
+ * so it avoids a mutation's renders and a query's refetch. `useMockTimer` invalidates on pause.
  */
-export function useSaveMockProgress(): UseMutationResult<void, Error, MockSession> {
+export function useSaveMockProgress(): (session: MockSession) => Promise<void> {
+  const { t } = useTranslation();
   const { database } = useServices();
-  return useMutation({ mutationFn: (session) => updateMockSession(database, session) });
+  const showToast = useToast();
+  return (session) =>
+    updateMockSession(database, session).catch(() =>
+      showToast({ message: t('common.saveFailed') }),
+    );
 }
 
 export function useSubmitMock(): UseMutationResult<void, Error, MockSession> {

@@ -96,7 +96,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         </Row>
         <Footnote>{t('billing.freeFeatures')}</Footnote>
       </Column>
-      <PurchaseCompletion feature={feature} />
+      <PurchaseCompletion navigation={navigation} route={route} />
     </Screen>
   );
 }

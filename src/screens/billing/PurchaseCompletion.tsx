@@ -1,24 +1,27 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../components/Dialog';
 import { useToast } from '../../context/ToastContext';
-import type { PaidFeature } from '../../domain/billing/entitlements';
 import { useEntitlements } from '../../hooks/billing/useEntitlements';
 import {
   useEnableNotifications,
   useNotificationStatus,
 } from '../../hooks/deadlines/useNotifications';
+import type { ScreenProps } from '../../navigation/routes';
 
 /**
  * Offers notifications to a new subscriber, and closes the Paywall once `feature` is unlocked. It
  * observes the entitlements, so a restore and a completed pending payment end as a purchase does.
  */
-export function PurchaseCompletion({ feature }: { feature: PaidFeature }): ReactElement | null {
+export function PurchaseCompletion({
+  navigation,
+  route,
+}: ScreenProps<'Paywall'>): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const { feature, nextRouteName } = route.params;
   const isFocused = useIsFocused();
   const showToast = useToast();
   const entitlements = useEntitlements();
@@ -35,8 +38,9 @@ export function PurchaseCompletion({ feature }: { feature: PaidFeature }): React
     if (!isComplete || !isFocused) return;
     void notificationAsync(NotificationFeedbackType.Success);
     showToast({ message: t(`billing.${feature}.owned`) });
-    navigation.goBack();
-  }, [feature, isComplete, isFocused, navigation, showToast, t]);
+    if (nextRouteName) navigation.replace(nextRouteName);
+    else navigation.goBack();
+  }, [feature, isComplete, isFocused, navigation, nextRouteName, showToast, t]);
 
   if (!isOfferOpen) return null;
   return (

@@ -30,13 +30,15 @@ function FeatureRow({ feature }: { feature: PaidFeature }): ReactElement {
 /** The state of both purchases, for Settings. */
 export function SubscriptionCard(): ReactElement {
   const { t } = useTranslation();
-  const { monitorPro } = useEntitlements();
+  const { monitorPro, expiresAt } = useEntitlements();
+  // After a declined payment Pro is locked, while the store still retries the charge.
+  const hasSubscribed = monitorPro || expiresAt !== null;
   const openSubscriptionSettings = useOpenSubscriptionSettings();
   const store = useStoreName();
   return (
     <ListGroup>
       <FeatureRow feature="monitorPro" />
-      {monitorPro && (
+      {hasSubscribed && (
         <ListRow
           icon="card-outline"
           title={t('billing.manage')}

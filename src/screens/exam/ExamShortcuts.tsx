@@ -1,5 +1,5 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
@@ -13,8 +13,6 @@ import { listWeakTopics, type TopicProgress } from '../../domain/exam/progress';
 import { useEntitlements } from '../../hooks/billing/useEntitlements';
 
 const MIN_TILE_WIDTH = 120;
-
-type PaidRouteName = 'MockInstructions' | 'WeakTopics';
 
 interface ShortcutTileProps {
   icon: IconName;
@@ -54,30 +52,15 @@ function ShortcutTile({
   );
 }
 
-/** Without the unlock, the returned function opens the Paywall, and the route after a purchase. */
-function useOpenPaidRoute(): (routeName: PaidRouteName) => void {
-  const navigation = useNavigation();
-  const { examUnlock } = useEntitlements();
-  const pendingRouteNameRef = useRef<PaidRouteName | null>(null);
-  useFocusEffect(
-    useCallback(() => {
-      const routeName = pendingRouteNameRef.current;
-      pendingRouteNameRef.current = null;
-      if (routeName && examUnlock) navigation.navigate(routeName);
-    }, [examUnlock, navigation]),
-  );
-  return (routeName) => {
-    if (examUnlock) return navigation.navigate(routeName);
-    pendingRouteNameRef.current = routeName;
-    navigation.navigate('Paywall', { feature: 'examUnlock' });
-  };
-}
-
 export function ExamShortcuts({ topics }: { topics: TopicProgress[] }): ReactElement {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { examUnlock } = useEntitlements();
   const weakTopicCount = listWeakTopics(topics).length;
-  const openPaidRoute = useOpenPaidRoute();
+  const openPaidRoute = (routeName: 'MockInstructions' | 'WeakTopics'): void => {
+    if (examUnlock) navigation.navigate(routeName);
+    else navigation.navigate('Paywall', { feature: 'examUnlock', nextRouteName: routeName });
+  };
   return (
     <Row wrap gap="md" align="stretch">
       <ShortcutTile

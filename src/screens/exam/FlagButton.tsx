@@ -40,11 +40,11 @@ export function FlagButton({ isFlagged, onPress }: FlagButtonProps): ReactElemen
 const styles = StyleSheet.create({
   // The minimum width fits both labels, so the adjacent buttons do not move.
   button: {
-    minWidth: 66,
+    minWidth: 76,
     minHeight: 50,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderRadius: radii.button,
   },
 });
