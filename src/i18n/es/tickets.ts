@@ -6,7 +6,7 @@ export const tickets: Translation<typeof english> = {
   violations,
   untranslatedViolation: 'Otra infracción ({{text}})',
   totalDue: 'Saldo total',
-  totalAtLeast: 'Debe al menos',
+  totalAtLeast: 'Total parcial',
   openCount_one: '{{count}} multa pendiente',
   openCount_other: '{{count}} multas pendientes',
   unknownCount: '{{total}} sin monto',

@@ -92,5 +92,5 @@ export function Inbox({ isAwaitingAlert, onOpenAlert }: InboxProps): ReactElemen
 const styles = StyleSheet.create({
   content: { ...screenContentStyle, gap: 0 },
   header: { gap: spacing.md, marginBottom: spacing.md },
-  footer: { marginTop: 'auto' },
+  footer: { marginTop: 'auto', paddingTop: spacing.sm },
 });

@@ -12,6 +12,7 @@ import { useCheckWording } from '../../hooks/monitor/useCheckWording';
 import { useProfile } from '../../hooks/useProfile';
 import { AlertsButton } from '../alerts/AlertsButton';
 import { NotificationBanner } from '../deadlines/NotificationBanner';
+import { LapseNotice } from '../settings/LapseNotice';
 import { ApplicationChecklist } from './ApplicationChecklist';
 import { OfflineBanner } from './CheckBanners';
 import { CheckCard, EmptyCheckCard } from './CheckCard';
@@ -43,6 +44,7 @@ export function MonitorScreen(): ReactElement {
         <>
           <OfflineBanner hasResults={checks.some(({ result }) => result)} />
           <OverviewCard checks={checks} runner={runner} />
+          <LapseNotice />
           {notificationStatus === 'blocked' && <NotificationBanner />}
           <DriverModeOffer result={checkStates.application.result} />
           {checks.map((check) =>
