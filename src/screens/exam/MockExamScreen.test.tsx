@@ -57,6 +57,7 @@ test('an answer can be changed before submission', async () => {
 test('a restarted app resumes on the same question with its answer and flag', async () => {
   const services = await resumeSession();
   await pressButton('Next');
+  await screen.findByText('2 of 4');
   const question = await answerQuestion('correct');
   await pressButton('Flag');
   await screen.findByRole('button', { name: 'Flagged' });
