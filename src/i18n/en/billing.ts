@@ -2,8 +2,8 @@ export const billing = {
   title: 'Upgrade',
   soldSeparately: 'Sold separately',
   freeFeatures: 'Manual checks and saved deadlines stay free.',
-  terms: 'Terms of use',
-  privacy: 'Privacy policy',
+  terms: 'Terms',
+  privacy: 'Privacy',
   stores: { appStore: 'the App Store', googlePlay: 'Google Play' },
   monitorPro: {
     name: 'Rooflight Pro',
@@ -47,8 +47,8 @@ export const billing = {
     month_other: 'Start {{count}}-month free trial',
   },
   renewalTerms: {
-    regular: 'Renews automatically at {{price}} until you cancel.',
-    trial: 'Then {{price}}. Renews automatically until you cancel.',
+    regular: 'Auto-renews at {{price}} until you cancel.',
+    trial: 'Then {{price}}. Auto-renews until you cancel.',
   },
   cancellationTerms: {
     regular: 'To avoid the next charge, cancel in {{store}} at least 24 hours before it renews.',
@@ -56,7 +56,6 @@ export const billing = {
   },
   unlock: 'Unlock for {{price}}',
   oneTimeTerms: 'One payment. Not a subscription.',
-  examDisclaimer: 'Study material only. It does not include the official exam or course.',
   status: {
     trialEnds: 'Your free trial ends {{date}}.',
     periodEnds: 'The current period ends {{date}}.',

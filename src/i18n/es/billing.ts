@@ -5,7 +5,7 @@ export const billing: Translation<typeof english> = {
   title: 'Planes',
   soldSeparately: 'Se vende por separado',
   freeFeatures: 'Las consultas manuales y los plazos guardados siguen siendo gratis.',
-  terms: 'Términos de uso',
+  terms: 'Términos',
   privacy: 'Privacidad',
   stores: { appStore: 'App Store', googlePlay: 'Google Play' },
   monitorPro: {
@@ -60,7 +60,6 @@ export const billing: Translation<typeof english> = {
   },
   unlock: 'Desbloquear por {{price}}',
   oneTimeTerms: 'Un solo pago. No es una suscripción.',
-  examDisclaimer: 'Es material de estudio. No incluye el examen ni el curso oficial.',
   status: {
     trialEnds: 'Su prueba gratis termina el {{date}}.',
     periodEnds: 'El período actual termina el {{date}}.',

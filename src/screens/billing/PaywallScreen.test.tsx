@@ -48,7 +48,7 @@ describe('offers', () => {
     await openPaywall('Rooflight Pro');
 
     expect(
-      await screen.findByText('Then $39.99 a year. Renews automatically until you cancel.'),
+      await screen.findByText('Then $39.99 a year. Auto-renews until you cancel.'),
     ).toBeVisible();
     expect(screen.getByText(/cancel in the App Store at least 24 hours before/)).toBeVisible();
   });

@@ -24,7 +24,7 @@ function describePurchase(
     return {
       label: t('billing.unlock', { price: displayPrice }),
       paymentTerms: t('billing.oneTimeTerms'),
-      footnote: t('billing.examDisclaimer'),
+      footnote: t('exam.practiceOnly'),
     };
   }
   const price = t(`billing.plans.${productId}.price`, { price: displayPrice });

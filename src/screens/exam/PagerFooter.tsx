@@ -31,13 +31,16 @@ export function PagerFooter({
         label={t('exam.pager.previous')}
         disabled={index === 0}
         onPress={() => onChangeIndex(index - 1)}
-        style={styles.button}
+        style={styles.previousButton}
       />
       {children}
-      <Button {...(index < count - 1 ? nextAction : finalAction)} style={styles.button} />
+      <Button {...(index < count - 1 ? nextAction : finalAction)} style={styles.nextButton} />
     </Row>
   );
 }
 
 // The buttons size to their labels, so the row wraps when large text leaves no room.
-const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: spacing.sm } });
+const styles = StyleSheet.create({
+  previousButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  nextButton: { flexGrow: 2, paddingHorizontal: spacing.sm },
+});
