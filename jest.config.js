@@ -1,4 +1,6 @@
 module.exports = {
+  // The tests are CPU-bound and the parent process is idle, so it needs no core of its own.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
