@@ -1,3 +1,4 @@
+import { sampleProfiles } from '../../dev/sampleProfiles';
 import { expect, test } from '../fixtures';
 
 test('support report', async ({ app, capture, context, page, t }) => {
@@ -26,4 +27,14 @@ test('support report', async ({ app, capture, context, page, t }) => {
   await app.pressButton(t('support.helpTitle'));
   await expect(app.getText(t('support.errors.offline'))).toBeVisible();
   await capture('support-offline-draft');
+});
+
+test('report about a result', async ({ app, capture, page, t }) => {
+  await app.launch({ profile: sampleProfiles.allClear.values });
+  await app.pressButton(t('monitor.checkAll'));
+  await app.pressButton('Maria R.');
+  await app.pressButton(t('monitor.reportProblem'));
+  await expect(page.getByRole('heading', { name: t('support.reportTitle') })).toBeVisible();
+  await page.getByRole('switch', { name: t('support.details.toggle') }).click();
+  await capture('support-check-result');
 });

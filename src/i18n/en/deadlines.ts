@@ -15,7 +15,7 @@ export const deadlines = {
   verify: 'Rules and dates can change. Verify yours with TLC.',
   empty: {
     title: 'No deadlines yet',
-    message: 'Add the dates that keep you on the road. A check in Monitor finds some for you.',
+    message: 'Add the dates that keep you on the road. A check in Monitor can suggest some.',
     typesTitle: 'Start with one',
   },
   types: {
@@ -35,7 +35,7 @@ export const deadlines = {
       name: 'Inspection',
       title: 'Vehicle inspection',
       cycle: 'Every 4 months, 6 for a green cab',
-      rule: 'Due every 4 months, or 6 for a green cab. If TLC gave you an appointment, use that date, never the one on your state sticker.',
+      rule: 'Due every 4 months, or 6 for a green cab. A TLC appointment can come sooner. The date on your state sticker is not the due date.',
     },
     insurance: {
       name: 'Insurance',

@@ -90,7 +90,7 @@ export const legal = {
       },
       support: {
         title: 'When you report a problem',
-        body: 'Your message is emailed to our support mailbox, with your email address and the details file if you add them. Our server then deletes its copy. The details file for a result includes that result’s plate or number. To have the email deleted too, write to us from Help and support in Settings.',
+        body: 'Your message is emailed to our support mailbox, with your email address and the details file if you add them. Our server then deletes its copy. The details file for a result holds that result, with its names and numbers. To have the email deleted too, write to us from Help and support in Settings.',
       },
       excludedData: {
         title: 'What we never ask for',

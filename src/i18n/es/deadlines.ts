@@ -24,7 +24,7 @@ export const deadlines: Translation<typeof english> = {
   empty: {
     title: 'Aún no tiene plazos',
     message:
-      'Agregue las fechas que debe cumplir para seguir manejando. Una consulta en Monitor encuentra algunas por usted.',
+      'Agregue las fechas que debe cumplir para seguir manejando. Una consulta en Monitor puede sugerirle algunas.',
     typesTitle: 'Empiece con uno',
   },
   types: {
@@ -45,7 +45,7 @@ export const deadlines: Translation<typeof english> = {
       name: 'Inspección',
       title: 'Inspección del vehículo',
       cycle: 'Cada 4 meses, o 6 si es taxi verde',
-      rule: 'Se hace cada 4 meses, o 6 si es taxi verde. Si la TLC le dio una cita, use esa fecha, nunca la de la calcomanía estatal.',
+      rule: 'Se hace cada 4 meses, o 6 si es taxi verde. La TLC puede citarle antes. La fecha de la calcomanía estatal no es la fecha límite.',
     },
     insurance: {
       name: 'Seguro',

@@ -93,7 +93,7 @@ export const legal: Translation<typeof english> = {
       },
       support: {
         title: 'Cuando reporta un problema',
-        body: 'Su mensaje se envía por correo a nuestro buzón de soporte, con su correo electrónico y el archivo de detalles si usted los agrega. Después, nuestro servidor elimina su copia. El archivo de detalles de un resultado incluye su placa o número. Para que eliminemos también el correo, escríbanos desde Ayuda y soporte en Ajustes.',
+        body: 'Su mensaje se envía por correo a nuestro buzón de soporte, con su correo electrónico y el archivo de detalles si usted los agrega. Después, nuestro servidor elimina su copia. El archivo de detalles de un resultado contiene ese resultado, con sus nombres y números. Para que eliminemos también el correo, escríbanos desde Ayuda y soporte en Ajustes.',
       },
       excludedData: {
         title: 'Lo que nunca le pedimos',

@@ -44,7 +44,7 @@ export const settings: Translation<typeof english> = {
     message:
       'Se borran su perfil, resultados, alertas, plazos, recordatorios y progreso del examen, y lo que nuestro servidor guarda de este teléfono. No se puede deshacer.',
     offline: 'Lo del servidor se borrará cuando abra Rooflight con conexión.',
-    subscription: 'Conserva sus compras. Si tiene una suscripción, debe cancelarla en {{store}}.',
+    subscription: 'Esto no cancela Pro: hágalo en {{store}}. Usted conserva sus compras.',
     confirm: 'Sí, eliminar todo',
     running: { title: 'Eliminando sus datos', message: 'Solo toma un momento.' },
     failed: {

@@ -2,7 +2,7 @@ import type { support as english } from '../en/support';
 import type { Translation } from '../translation';
 
 export const support: Translation<typeof english> = {
-  reportTitle: 'Reportar un problema',
+  reportTitle: 'Reportar un error',
   helpTitle: 'Ayuda y soporte',
   commonQuestionsTitle: 'Preguntas frecuentes',
   commonQuestions: {

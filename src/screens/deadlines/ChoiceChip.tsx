@@ -74,7 +74,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.control,
   },
-  tile: { minWidth: '30%', paddingVertical: spacing.sm },
+  tile: { justifyContent: 'flex-start', minWidth: '30%', paddingVertical: spacing.sm },
   // Wider than every label, so that the tiles grow from one size and their columns align.
   tileLabel: { minWidth: 84 },
   disabled: { opacity: DISABLED_OPACITY },

@@ -1,7 +1,6 @@
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { PromptCard } from '../../components/PromptCard';
 import { Text } from '../../components/Text';

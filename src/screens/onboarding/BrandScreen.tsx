@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Column } from '../../components/Layout';
@@ -58,7 +59,12 @@ export function BrandScreen({
           {children}
         </View>
       </ScrollView>
-      {footer && <View style={screenFooterStyle}>{footer}</View>}
+      {footer && (
+        <>
+          <Divider />
+          <View style={screenFooterStyle}>{footer}</View>
+        </>
+      )}
     </Column>
   );
 }

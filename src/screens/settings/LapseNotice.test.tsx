@@ -4,21 +4,13 @@ import { openTab, pressButton } from '../../../test/actions/controls';
 import { openDeadlines } from '../../../test/actions/deadlines';
 import { setUpFixedDate } from '../../../test/fakeTimers';
 import { restartApp } from '../../../test/renderApp';
-import type { KeyValueStorage } from '../../services/storage/storage';
-import { storedHadPro } from '../../services/storage/storedHadPro';
-import { readStoredValue } from '../../services/storage/storedValue';
 
 const TITLE = 'Rooflight Pro has ended';
 
 setUpFixedDate();
 
-function waitUntilProIsRecorded(storage: KeyValueStorage) {
-  return waitFor(async () => expect(await readStoredValue(storage, storedHadPro)).toBe(true));
-}
-
 async function openAfterLapse() {
   const services = await openDeadlines([{}], { purchases: ['monitorPro'] });
-  await waitUntilProIsRecorded(services.storage);
   await act(() => services.billing.revokeFeature('monitorPro'));
   await screen.findByText(TITLE);
   return services;
@@ -46,11 +38,11 @@ test('a new subscription removes the notice', async () => {
 });
 
 test('a dismissed notice returns with the next lapse', async () => {
-  const { billing, storage } = await openAfterLapse();
+  const { billing } = await openAfterLapse();
   await pressButton('Got it');
   await expectNoNotice();
   await act(() => billing.grantProduct('monthly'));
-  await waitUntilProIsRecorded(storage);
+  await screen.findByText('Notifications are off');
   await act(() => billing.revokeFeature('monitorPro'));
   expect(await screen.findByText(TITLE)).toBeOnTheScreen();
 });
