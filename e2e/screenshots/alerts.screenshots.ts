@@ -63,6 +63,7 @@ test('first use', async ({ app, capture, page, t }) => {
 test('subscriber', async ({ app, capture, page, t }) => {
   await app.launch({ profile, purchases: ['monitorPro'], storage: seedEnabledNotifications() });
   await expect(app.getText(t('alerts.autoCheck.firstRun'))).toBeVisible();
+  await expect(app.getText(t('monitor.findings.balanceDue.label'))).toBeVisible();
   await capture('alerts-monitor-before-first-run');
   await app.pressButton(t('alerts.title'));
   await expect(app.getText(t('alerts.empty.title'))).toBeVisible();

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Icon, type IconName } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
-import { Column, Row } from '../../components/Layout';
+import { Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { COMPACT_MAX_FONT_SCALE, spacing, type Tone } from '../../constants/theme';

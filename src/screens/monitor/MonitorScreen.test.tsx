@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, RefreshControl } from 'react-native';
 
 import {
@@ -208,4 +208,10 @@ test('a subscriber is warned until the phone allows notifications', async () => 
   await push.setPermission('granted');
   returnToForeground();
   await waitFor(() => expect(screen.queryByText(BLOCKED_TITLE)).toBeNull());
+});
+
+test('a former subscriber is told that Pro has ended', async () => {
+  const { billing } = await launchSubscriberApp();
+  await act(() => billing.revokeFeature('monitorPro'));
+  expect(await screen.findByText('Rooflight Pro has ended')).toBeOnTheScreen();
 });
