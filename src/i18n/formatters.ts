@@ -42,17 +42,18 @@ function createFormatters(
   };
 }
 
+// The no-break space keeps a time on one line.
 export const formattersByLanguage: Record<Language, Formatters> = {
   en: createFormatters(enUS, {
     date: 'MMM d, yyyy',
     monthDay: 'MMM d',
-    time: 'h:mm a',
+    time: 'h:mm\u00A0a',
     hour: 'h a',
   }),
   es: createFormatters(es, {
     date: 'd MMM yyyy',
     monthDay: 'd MMM',
-    time: 'h:mm aaaa',
+    time: 'h:mm\u00A0aaaa',
     hour: 'h aaaa',
   }),
 };
