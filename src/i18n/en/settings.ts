@@ -4,6 +4,7 @@ export const settings = {
     empty: 'Add your numbers to check your public records.',
     add: 'Add your numbers',
     tlcLicenseNumber: 'TLC license',
+    medallion: 'Medallion',
     plateNumber: 'Plate ({{state}})',
     vehicleLicenseNumber: 'Vehicle license',
     applicationNumber: 'Application',

@@ -7,6 +7,7 @@ export const settings: Translation<typeof english> = {
     empty: 'Agregue sus números para consultar sus registros públicos.',
     add: 'Agregar sus números',
     tlcLicenseNumber: 'Licencia de la TLC',
+    medallion: 'Medallón',
     plateNumber: 'Placa ({{state}})',
     vehicleLicenseNumber: 'Licencia del vehículo',
     applicationNumber: 'Solicitud',

@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/Card';
 import { Column, Row } from '../../components/Layout';
 import { Text } from '../../components/Text';
+import { isMedallionNumber } from '../../domain/monitor/checkRequests';
 import { fieldsByMode } from '../../domain/settings/identifiers';
 import { useProfile } from '../../hooks/useProfile';
 
@@ -17,6 +18,8 @@ export function ProfileHero(): ReactElement {
     .filter((field) => field !== 'plateState')
     .filter((field) => profile[field] !== null);
   const isEmpty = savedFields.length === 0;
+  const state = profile.plateState ?? '';
+  const isMedallion = isMedallionNumber(profile.plateNumber ?? '', state);
   return (
     <HeroCard>
       <Column gap="xs">
@@ -27,7 +30,9 @@ export function ProfileHero(): ReactElement {
         {savedFields.map((field) => (
           <Row key={field} accessible wrap justify="space-between" style={{ rowGap: 0 }}>
             <Text color="onHero">
-              {t(`settings.profile.${field}`, { state: profile.plateState ?? '' })}
+              {field === 'plateNumber' && isMedallion
+                ? t('settings.profile.medallion')
+                : t(`settings.profile.${field}`, { state })}
             </Text>
             <Text variant="bodyStrong" color="onHero">
               {profile[field]}

@@ -22,6 +22,11 @@ async function editPlate(text: string) {
   await enterText(PLATE_LABEL, text);
 }
 
+test('a medallion number is labelled as a medallion', async () => {
+  await renderSettings({ plateNumber: '7A21', plateState: 'NY' });
+  expect(await screen.findByText('Medallion')).toBeOnTheScreen();
+});
+
 test('a saved plate shows in Settings', async () => {
   await renderSettings();
   await editPlate('t222222c');
