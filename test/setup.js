@@ -12,9 +12,16 @@ jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
 
 require('react-native-reanimated').setUpTests();
 
-const { notifyManager } = require('@tanstack/react-query');
+const { notifyManager, timeoutManager } = require('@tanstack/react-query');
 const { act, configure } = require('@testing-library/react-native');
 
 configure({ asyncUtilTimeout: 15_000 });
 // TanStack Query notifies components from a timer, outside any `act` scope of the test.
 notifyManager.setNotifyFunction((notify) => act(notify));
+// Its garbage collection timers outlive the unmounted app, and must not keep a Jest worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timeout) => clearTimeout(timeout),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (interval) => clearInterval(interval),
+});
