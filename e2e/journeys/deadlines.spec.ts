@@ -5,8 +5,11 @@ import { parseCalendarDate, toNewYorkDate } from '../../src/domain/calendarDate'
 import type { AppPage } from '../AppPage';
 import { expect, test } from '../fixtures';
 
-const today = parseCalendarDate(toNewYorkDate(new Date()));
-const dueDate = setDate(addMonths(today, 1), 20);
+const today = toNewYorkDate(new Date());
+const dueDate = setDate(addMonths(parseCalendarDate(today), 1), 20);
+
+// The calendar opens on the browser's month, which must not end during a test.
+test.beforeEach(({ page }) => page.clock.setSystemTime(`${today}T12:00:00-05:00`));
 
 async function chooseDueDate(app: AppPage) {
   await app.pressButton('Due date');

@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { parseCalendarDate } from '../../src/domain/calendarDate';
 import type { Deadline } from '../../src/domain/deadlines/deadline';
 import type { ScheduledReminder } from '../../src/domain/deadlines/reminders';
-import { listDeadlines, saveDeadline } from '../../src/services/database/deadlines';
+import { saveDeadline } from '../../src/services/database/deadlines';
 import type { AppSeed } from '../appSeed';
 import { getCalendarDayTestId } from '../calendarDay';
 import { createTestServices, type TestServices } from '../createTestServices';
@@ -20,8 +20,6 @@ export async function openDeadlines(deadlines: Partial<Deadline>[] = [], seed: A
   const services = createTestServices(seed);
   for (const overrides of deadlines)
     await saveDeadline(services.database, buildDeadline(overrides));
-  // SQLite loads in real time, which a wait on fake timers does not cover.
-  await listDeadlines(services.database);
   await launchApp(services);
   await openTab('Deadlines');
   await screen.findByRole('button', { name: 'Add deadline' });

@@ -1,5 +1,5 @@
 import asyncio
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 
 import pytest
 
@@ -20,6 +20,13 @@ BODIES = {
     TICKETS: {"kind": "tickets", "plate": PLATE, "state": "NY"},
     APPLICATIONS: {"kind": "application", "application_number": "6100001"},
 }
+
+
+@pytest.fixture
+def clock(clock):
+    """Noon in New York, so that each advance of 24 hours reaches the next list date."""
+    clock.current_time = datetime(2027, 1, 12, 17, tzinfo=UTC)
+    return clock
 
 
 @pytest.mark.parametrize(

@@ -118,7 +118,7 @@ describe('a subscription that expired long ago, with the server unreachable', ()
       storage: seedStoredValue('app', storedEntitlements, {
         ...storedEntitlements.defaultValue,
         monitorPro: true,
-        expiresAt: '2020-03-04T17:00:00Z',
+        expiresAt: new Date(2020, 2, 4, 12).toISOString(),
       }),
     });
     services.memoryApi.fault = 'unreachable';

@@ -9,8 +9,11 @@ import { openTab, pressButton } from '../../../test/actions/controls';
 import { createServicesWithResults } from '../../../test/actions/monitor';
 import { readProfile } from '../../../test/actions/settings';
 import { candidateProfile } from '../../../test/factories/profile';
+import { setUpFixedDate } from '../../../test/fakeTimers';
 import { launchApp } from '../../../test/renderApp';
 import type { ApplicationResult } from '../../domain/monitor/checks';
+
+setUpFixedDate();
 
 async function openApplication(overrides: Partial<ApplicationResult> = {}) {
   const services = await launchApp(

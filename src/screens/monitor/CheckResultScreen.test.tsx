@@ -22,7 +22,7 @@ async function openResult(result: DriverResult | VehicleResult) {
 }
 
 test('a result has its dates, its limits and the disclaimer', async () => {
-  await openResult(buildDriverResult({ sourceUpdatedAt: '2027-01-08T12:00:00Z' }));
+  await openResult(buildDriverResult({ sourceUpdatedAt: new Date(2027, 0, 8, 12).toISOString() }));
   expect(screen.getByText(/^As of /)).toBeOnTheScreen();
   expect(screen.getByText('Source updated Jan 8, 2027')).toBeOnTheScreen();
   expect(screen.getByText(/^TLC summonses and points/)).toBeOnTheScreen();

@@ -13,7 +13,7 @@ import { buildEmptyTicketsResult } from '../../../test/factories/checks';
 import { seedEnabledNotifications } from '../../../test/factories/deadlines';
 import { driverProfile } from '../../../test/factories/profile';
 import { getPastTimestamp } from '../../../test/factories/timestamps';
-import { setUpFakeTimers } from '../../../test/fakeTimers';
+import { setUpFixedDate } from '../../../test/fakeTimers';
 import {
   launchApp,
   renderApp,
@@ -30,7 +30,7 @@ const delistedResult = buildDriverResult({
   driver: null,
 });
 
-setUpFakeTimers({ advanceTimers: true });
+setUpFixedDate({ advanceTimers: true });
 
 async function launchWithClearResults() {
   const checkedAt = getPastTimestamp(1);
