@@ -49,6 +49,8 @@ async def test_generated_requests_get_a_documented_response_and_no_server_error(
     await grant_pro(resources, [device.id], clock.current_time + timedelta(days=30))
 
     process = await asyncio.create_subprocess_exec(
+        # `poetry -C server install` can write a shebang that is relative to server/.
+        sys.executable,
         Path(sys.executable).with_name("schemathesis"),
         "run",
         document_path,
