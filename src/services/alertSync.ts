@@ -13,7 +13,7 @@ import type { Services } from './services';
 import { storedReminderPreferences } from './storage/storedReminderPreferences';
 import { readStoredValue } from './storage/storedValue';
 
-// Each read is one request, and checks share the server's limit of 240 a minute for a device.
+// Each read is one request, and the server allows a device 240 a minute.
 const READ_BATCH_SIZE = 40;
 
 /**
